@@ -1,0 +1,12 @@
+// gifenc ships no types. These cover the functions that encode-animation.ts calls.
+declare module 'gifenc' {
+  type Palette = number[][];
+
+  export function quantize(rgba: Uint8Array, maxColors: number): Palette;
+  export function applyPalette(rgba: Uint8Array, palette: Palette): Uint8Array;
+  export function GIFEncoder(): {
+    writeFrame: (...frame: [indexes: Uint8Array, width: number, height: number, options: { palette: Palette; delay: number }]) => void;
+    finish: () => void;
+    bytes: () => Uint8Array;
+  };
+}
