@@ -47,7 +47,10 @@ function fillShape({ data, width, height }: Bitmap, { points, color, opacity = 1
   const endRow = Math.min(height, Math.max(...rows));
   for (let row = Math.max(0, Math.floor(Math.min(...rows))); row < endRow; row++) {
     computeRowCoverage(points, row, width).forEach((coverage, x) => {
-      for (let channel = 0; coverage > 0 && channel < 3; channel++) {
+      if (coverage === 0) {
+        return;
+      }
+      for (let channel = 0; channel < 3; channel++) {
         const offset = (row * width + x) * 4 + channel;
         data[offset] = data[offset]! + (channels[channel]! - data[offset]!) * coverage * opacity + 0.5;
       }

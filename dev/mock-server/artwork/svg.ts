@@ -1,4 +1,4 @@
-import type { Size } from '../pages/page-types';
+import type { Rect, Size } from '../pages/page-types';
 import { escapeHtml } from '../pages/escape-html';
 
 export const FONT_FAMILY = '-apple-system,Roboto,Helvetica,Arial,sans-serif';
@@ -36,6 +36,6 @@ export function drawIcon(iconPath: string, { x, y, size, color }: Point & { size
   return `<path d="${iconPath}" fill="${color}" transform="translate(${x - size / 2} ${y - size / 2}) scale(${size / 24})"/>`;
 }
 
-export function drawCard({ x = 0, y = 0, width, height }: Size & Partial<Point>, fill: string = COLORS.card, radius = 20): string {
+export function drawCard({ x, y, width, height }: Rect, fill: string = COLORS.card, radius = 20): string {
   return `<rect x="${x + 0.5}" y="${y + 0.5}" width="${width - 1}" height="${height - 1}" rx="${radius}" fill="${fill}" stroke="#fff" stroke-opacity=".06"/>`;
 }

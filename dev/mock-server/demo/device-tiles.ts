@@ -6,6 +6,8 @@ import { DEVICE_IDS } from '../demo-ids';
 
 type TileStyle = { title: string; accent: string; icon: string; offIcon?: string; onStatus?: string; offStatus?: string };
 
+type DrawIllustration = (isOn: boolean) => string;
+
 const TILE_STYLES = {
   ceilingLight: { title: 'Ceiling light', accent: COLORS.amber, icon: icons.mdiCeilingLight },
   porchLight: { title: 'Porch light', accent: COLORS.amber, icon: icons.mdiCoachLamp },
@@ -22,11 +24,17 @@ const TILE_STYLES = {
 } satisfies Partial<Record<keyof typeof DEVICE_IDS, TileStyle>>;
 
 /** A tile that shows a device's state and toggles it. */
-export function createDeviceTile(device: keyof typeof TILE_STYLES, rect: Rect): PageElement {
+export function createDeviceTile(device: keyof typeof TILE_STYLES, rect: Rect, drawIllustration?: DrawIllustration): PageElement {
   const { title, accent, icon, offIcon = icon, onStatus = 'On', offStatus = 'Off' }: TileStyle = TILE_STYLES[device];
   const baseName = `${title} ${rect.width}x${rect.height}`;
-  const onImage: PageImage = { name: `${baseName}+on.svg`, render: () => renderDeviceTile(rect, { title, icon, status: onStatus }, accent) };
-  const offImage: PageImage = { name: `${baseName}+off.svg`, render: () => renderDeviceTile(rect, { title, icon: offIcon, status: offStatus }) };
+  const onImage: PageImage = {
+    name: `${baseName}+on.svg`,
+    render: () => renderDeviceTile(rect, { title, icon, status: onStatus, illustration: drawIllustration?.(true) }, accent),
+  };
+  const offImage: PageImage = {
+    name: `${baseName}+off.svg`,
+    render: () => renderDeviceTile(rect, { title, icon: offIcon, status: offStatus, illustration: drawIllustration?.(false) }),
+  };
   const deviceId = DEVICE_IDS[device];
   return { kind: 'deviceState', name: title, rect, deviceId, onImage, offImage, serverActions: [{ kind: 'toggle', deviceId }] };
 }

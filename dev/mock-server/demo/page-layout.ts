@@ -39,31 +39,42 @@ export function createTabs(currentPageId: number): PageElement[] {
   }));
 }
 
-function createHeader(title: string, subtitle: string, pageWidth: number): Widget {
-  const right = pageWidth - MARGIN;
+function createHeading(title: string, subtitle: string): Widget {
   return {
-    background: drawText(subtitle, { x: MARGIN, y: 88, size: 15, color: COLORS.mutedText })
-      + drawIcon(mdiWeatherNightPartlyCloudy, { x: right - 86, y: 46, size: 34, color: COLORS.blue })
-      + drawText('Outside', { x: right, y: 88, size: 15, color: COLORS.mutedText, anchor: 'end' }),
-    elements: [
-      { kind: 'text', name: 'Title', text: title, rect: { x: MARGIN, y: 24, width: 220, height: 44 }, style: { size: 34, weight: 700 } },
-      {
-        kind: 'text',
-        name: 'Outdoor temperature',
-        text: '{value}°',
-        variableId: VARIABLE_IDS.outdoorTemperature,
-        rect: { x: right - 64, y: 24, width: 64, height: 44 },
-        style: { size: 34, align: 'right' },
-      },
-    ],
+    background: drawText(subtitle, { x: MARGIN, y: 88, size: 15, color: COLORS.mutedText }),
+    elements: [{ kind: 'text', name: 'Title', text: title, rect: { x: MARGIN, y: 24, width: 220, height: 44 }, style: { size: 34, weight: 700 } }],
   };
 }
 
-type PageDefinition = { id: number; name: string; subtitle: string; glowColor: string; size?: Size; parts: (Widget | PageElement)[] };
+function createWeather(pageWidth: number): Widget {
+  const right = pageWidth - MARGIN;
+  return {
+    background: drawIcon(mdiWeatherNightPartlyCloudy, { x: right - 86, y: 46, size: 34, color: COLORS.blue })
+      + drawText('Outside', { x: right, y: 88, size: 15, color: COLORS.mutedText, anchor: 'end' }),
+    elements: [{
+      kind: 'text',
+      name: 'Outdoor temperature',
+      text: '{value}°',
+      variableId: VARIABLE_IDS.outdoorTemperature,
+      rect: { x: right - 64, y: 24, width: 64, height: 44 },
+      style: { size: 34, align: 'right' },
+    }],
+  };
+}
+
+type PageDefinition = {
+  id: number;
+  name: string;
+  subtitle: string;
+  glowColor: string;
+  size?: Size;
+  hasWeather?: boolean;
+  parts: (Widget | PageElement)[];
+};
 
 /** Builds a page from a header and `parts`. */
-export function composePage({ id, name, subtitle, glowColor, size = TABLET_SIZE, parts }: PageDefinition): ControlPage {
-  const widgets = [createHeader(name, subtitle, size.width), ...parts]
+export function composePage({ id, name, subtitle, glowColor, size = TABLET_SIZE, hasWeather = true, parts }: PageDefinition): ControlPage {
+  const widgets = [createHeading(name, subtitle), ...(hasWeather ? [createWeather(size.width)] : []), ...parts]
     .map(part => 'elements' in part ? part : { elements: [part], background: '' });
   const background = widgets.map(widget => widget.background).join('');
   return {

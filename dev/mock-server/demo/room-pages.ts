@@ -1,6 +1,7 @@
 import type { ServerAction } from '../pages/page-types';
 import * as icons from '@mdi/js';
 import { FAN_ANIMATION, WASHER_ANIMATION } from '../artwork/animated-icons';
+import { drawGarage } from '../artwork/garage';
 import { COLORS } from '../artwork/svg';
 import { DEVICE_IDS, PAGE_IDS, VARIABLE_IDS } from '../demo-ids';
 import { createDeviceTile } from './device-tiles';
@@ -70,7 +71,7 @@ export const GARAGE_PAGE = composePage({
   subtitle: 'Door, charger and workshop',
   glowColor: COLORS.blue,
   parts: [
-    createDeviceTile('garageDoor', getCell(0, 0, { columnSpan: 2, rowSpan: 2 })),
+    createDeviceTile('garageDoor', getCell(0, 0, { columnSpan: 2, rowSpan: 2 }), drawGarage),
     createDeviceTile('carCharger', getCell(2, 0)),
     createDeviceTile('garageLight', getCell(3, 0)),
     createStatusTile(getCell(2, 1), { title: 'Car battery', status: '72% · 310 km', icon: icons.mdiCarElectric, color: COLORS.green }),
