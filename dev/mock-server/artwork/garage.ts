@@ -19,6 +19,7 @@ export function drawGarage(isOpen: boolean): string {
   const doorWindows = [0, 1, 2, 3].map(index =>
     `<rect x="${DOOR.x + 12 + index * 50}" y="${DOOR.y + 7}" width="42" height="12" rx="3" fill="${COLORS.blue}" opacity=".75"/>`);
   return [
+    '<g transform="translate(16 -10)">',
     '<path d="M146 278V116L282 52l136 64v162z" fill="#2f3744"/>',
     '<path d="M132 120L282 50l150 70" fill="none" stroke="#4a5466" stroke-width="12" stroke-linecap="round" stroke-linejoin="round"/>',
     `<circle cx="282" cy="106" r="18" fill="${COLORS.amber}" opacity=".15"/><circle cx="282" cy="106" r="7" fill="${COLORS.amber}"/>`,
@@ -27,5 +28,6 @@ export function drawGarage(isOpen: boolean): string {
     drawDoorSlats(isOpen ? 1 : DOOR.slatCount),
     ...doorWindows,
     '<rect x="140" y="277" width="284" height="6" rx="3" fill="#4a5466"/>',
+    '</g>',
   ].join('');
 }

@@ -3,6 +3,7 @@ import * as icons from '@mdi/js';
 import { FAN_ANIMATION, WASHER_ANIMATION } from '../artwork/animated-icons';
 import { drawGarage } from '../artwork/garage';
 import { COLORS } from '../artwork/svg';
+import { drawWaveform } from '../artwork/waveform';
 import { DEVICE_IDS, PAGE_IDS, VARIABLE_IDS } from '../demo-ids';
 import { createDeviceTile } from './device-tiles';
 import { composePage, createTabs, getCell } from './page-layout';
@@ -53,7 +54,7 @@ export const LIVING_ROOM_PAGE = composePage({
     createDeviceTile('readingLight', getCell(1, 0)),
     createDeviceTile('blinds', getCell(0, 1)),
     createDeviceTile('television', getCell(1, 1)),
-    createDeviceTile('speaker', getCell(2, 0, { columnSpan: 2 })),
+    createDeviceTile('speaker', getCell(2, 0, { columnSpan: 2 }), drawWaveform),
     ...SCENES.map(({ name, ...options }, index) => {
       const cell = getCell(2 + index % 2, 1);
       return createButton(name, { ...cell, y: cell.y + Math.floor(index / 2) * 82, height: 66 }, options);

@@ -1,6 +1,7 @@
 import type { Server } from 'node:http';
 import type { AddressInfo, Socket } from 'node:net';
 import { once } from 'node:events';
+import { setImmediate } from 'node:timers/promises';
 
 /** Starts and stops an HTTP server. It keeps its port across restarts, and stopping cuts every connection. */
 export class Listener {
@@ -40,6 +41,9 @@ export class Listener {
       const closed = once(this.server.close(), 'close');
       this.connections.forEach(socket => socket.destroy());
       await closed;
+      // Two immediates span one I/O poll phase, in which a client in this process discards its keep-alive connections.
+      await setImmediate();
+      await setImmediate();
     }
   }
 }
