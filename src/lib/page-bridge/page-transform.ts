@@ -1,4 +1,4 @@
-import type { Size } from './geometry';
+import type { Point, Rectangle, Size } from './geometry';
 
 export const FIT_MODES = ['fit', 'fill', 'none'] as const;
 export type FitMode = (typeof FIT_MODES)[number];
@@ -28,4 +28,17 @@ export function computePageTransform(layout: PageLayout, detectedSize: Size, vie
     scale,
     designSize,
   };
+}
+
+export function toDesignPoint(point: Point, { x, y, scale }: PageTransform): Point {
+  return { x: (point.x - x) / scale, y: (point.y - y) / scale };
+}
+
+export function toDesignRectangle(rectangle: Rectangle, transform: PageTransform): Rectangle {
+  const { scale } = transform;
+  return { ...toDesignPoint(rectangle, transform), width: rectangle.width / scale, height: rectangle.height / scale };
+}
+
+export function toScreenRectangle(rectangle: Rectangle, { x, y, scale }: PageTransform): Rectangle {
+  return { x: x + rectangle.x * scale, y: y + rectangle.y * scale, width: rectangle.width * scale, height: rectangle.height * scale };
 }

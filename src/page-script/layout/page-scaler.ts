@@ -1,0 +1,78 @@
+import type { Size } from '@/lib/page-bridge/geometry';
+import type { PageConfiguration } from '@/lib/page-bridge/page-commands';
+import type { PageTransform } from '@/lib/page-bridge/page-transform';
+import { createTransformCss, VIEWPORT_CONTENT } from '@/lib/page-bridge/page-styles';
+import { computePageTransform } from '@/lib/page-bridge/page-transform';
+import { hasBackgroundColor } from '../dom/elements';
+import { enforceMetaTag } from '../dom/meta-tags';
+import { observeMutationsThrottled } from '../dom/mutations';
+import { adoptStyleSheet } from '../dom/style-sheet';
+import { waitWithTimeout } from '../dom/timeout';
+import { addWindowListener } from '../dom/window-listeners';
+import { exposeDesignCoordinates } from './design-coordinates';
+import { detectSize } from './detect-size';
+import { getViewportSize } from './screen-geometry';
+
+const FIRST_DETECTION_TIMEOUT_MS = 1500;
+const DETECTION_INTERVAL_MS = 250;
+
+export type PageScaler = {
+  /** Detects the page's size and scales the page. Until then the page is unscaled. */
+  start: () => Promise<void>;
+  applyTransform: () => void;
+  getTransform: () => PageTransform;
+  getDetectedSize: () => Size;
+  /** Returns the rule that draws the root element's own background beneath `body`. */
+  getCanvasCss: () => string;
+};
+
+type PageScalerOptions = {
+  getConfiguration: () => PageConfiguration;
+  onTransformChange: () => void;
+};
+
+function createCanvasCss(): string {
+  const root = document.documentElement;
+  const { backgroundColor, backgroundImage, backgroundRepeat } = getComputedStyle(root);
+  return `html::before{background:${hasBackgroundColor(root) ? backgroundColor : '#fff'} ${backgroundImage} ${backgroundRepeat}}`;
+}
+
+export function createPageScaler({ getConfiguration, onTransformChange }: PageScalerOptions): PageScaler {
+  const styleSheet = adoptStyleSheet();
+  let markupSize: Size | null = null;
+  let transform: PageTransform | null = null;
+  let canvasCss: string | null = null;
+
+  const getDetectedSize = () => getConfiguration().feedSize ?? markupSize ?? getViewportSize();
+  const getTransform = () => transform ?? { x: 0, y: 0, scale: 1, designSize: getViewportSize() };
+
+  function applyTransform(): void {
+    if (canvasCss === null)
+      return;
+    const nextTransform = computePageTransform(getConfiguration().layout, getDetectedSize(), getViewportSize());
+    if (JSON.stringify(nextTransform) !== JSON.stringify(transform)) {
+      transform = nextTransform;
+      styleSheet.replaceSync(canvasCss + createTransformCss(transform));
+    }
+    onTransformChange();
+  }
+
+  async function updateMarkupSize(): Promise<void> {
+    // The last size stays in force while the page is rebuilding its DOM.
+    markupSize = await detectSize() ?? markupSize;
+    applyTransform();
+  }
+
+  async function start(): Promise<void> {
+    await waitWithTimeout(updateMarkupSize(), FIRST_DETECTION_TIMEOUT_MS);
+    canvasCss = createCanvasCss();
+    applyTransform();
+    observeMutationsThrottled(updateMarkupSize, DETECTION_INTERVAL_MS);
+  }
+
+  enforceMetaTag('viewport', VIEWPORT_CONTENT);
+  exposeDesignCoordinates(getTransform);
+  addWindowListener('resize', applyTransform);
+
+  return { start, applyTransform, getTransform, getDetectedSize, getCanvasCss: () => canvasCss ?? '' };
+}

@@ -1,0 +1,62 @@
+import { setOptionalAttribute } from '../dom/elements';
+import { isServerUrl, parseUrl } from '../urls';
+
+const ORIGIN_TOKEN = 'allow-same-origin';
+const SANDBOX_TOKENS = ['allow-scripts', 'allow-forms'];
+
+/** Returns the sandbox of a frame. It never allows top navigation, new windows, dialogs or downloads. */
+export function getSandboxTokens(hasOpaqueOrigin: boolean): string[] {
+  return hasOpaqueOrigin ? SANDBOX_TOKENS : [...SANDBOX_TOKENS, ORIGIN_TOKEN];
+}
+
+/** A sandbox applies from the next load. Reinserting the frame starts one, and adds no history entry. */
+function reloadFrame(frame: HTMLIFrameElement, changeFrame: () => void): void {
+  const { parentNode, nextSibling } = frame;
+  frame.remove();
+  changeFrame();
+  parentNode?.insertBefore(frame, nextSibling);
+}
+
+/** With the server's origin, such a document could read the secret from its parent. Other server paths need the session. */
+function isPublicServerUrl(url: string): boolean {
+  return isServerUrl(url) && (parseUrl(url)?.pathname.startsWith('/public/') ?? false);
+}
+
+const pageSandboxes = new WeakMap<HTMLIFrameElement, string[] | null>();
+
+/** Sandboxes an iframe of the page's own. A stricter sandbox that the page set stays in force. */
+export function sandboxEmbeddedFrame(frame: HTMLIFrameElement): void {
+  if (!pageSandboxes.has(frame))
+    pageSandboxes.set(frame, frame.hasAttribute('sandbox') ? [...frame.sandbox] : null);
+  const pageTokens = pageSandboxes.get(frame);
+  const sandbox = getSandboxTokens(isPublicServerUrl(frame.src)).filter(token => pageTokens?.includes(token) ?? true).join(' ');
+  if (frame.getAttribute('sandbox') === sandbox)
+    return;
+
+  const applySandbox = () => {
+    frame.setAttribute('sandbox', sandbox);
+    if (frame.referrerPolicy !== 'no-referrer')
+      frame.removeAttribute('referrerpolicy');
+  };
+  // Reloading a frame without a source would erase what the page wrote into it.
+  if (frame.getAttribute('src') || frame.srcdoc)
+    reloadFrame(frame, applySandbox);
+  else
+    applySandbox();
+}
+
+const originalSourceDocuments = new WeakMap<HTMLIFrameElement, string | null>();
+
+/** `srcdoc` takes precedence over `src`, so the page can keep setting `src` without starting a load. */
+export function setFrameSuspended(frame: HTMLIFrameElement, isSuspended: boolean): void {
+  if (isSuspended === originalSourceDocuments.has(frame))
+    return;
+  if (!isSuspended) {
+    reloadFrame(frame, () => setOptionalAttribute(frame, 'srcdoc', originalSourceDocuments.get(frame) ?? null));
+    originalSourceDocuments.delete(frame);
+  }
+  else if (frame.getAttribute('src') || frame.srcdoc) {
+    originalSourceDocuments.set(frame, frame.getAttribute('srcdoc'));
+    reloadFrame(frame, () => frame.setAttribute('srcdoc', ''));
+  }
+}

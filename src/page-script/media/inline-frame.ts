@@ -1,0 +1,126 @@
+import type { PageContext } from '../page-context';
+import type { RefreshingImages } from './refreshing-images';
+import type { Point, Rectangle } from '@/lib/page-bridge/geometry';
+import { getDistance, intersectRectangles, isSameRectangle } from '@/lib/page-bridge/geometry';
+import { formatImportantDeclarations } from '@/lib/page-bridge/page-styles';
+import { toDesignRectangle, toScreenRectangle } from '@/lib/page-bridge/page-transform';
+import { observeMutationsThrottled } from '../dom/mutations';
+import { adoptStyleSheet } from '../dom/style-sheet';
+import { getRestingRectangle } from '../press/press-animation';
+import { isHttpUrl, isServerUrl, parseUrl } from '../urls';
+import { getSandboxTokens } from './embedded-frames';
+import { createFrameClipPath } from './frame-clip';
+
+const FRAME_ATTRIBUTE = 'data-sconce-frame';
+const LAYOUT_INTERVAL_MS = 16;
+
+export type InlineFrame = {
+  /** Shows `url` in the frame box nearest to the design point `origin`, and posts the reply. */
+  open: (url: string, origin: Point | null) => Promise<void>;
+  close: () => void;
+  updateLayout: () => void;
+  isCovering: (image: HTMLImageElement) => boolean;
+};
+
+type InlineFrameOptions = PageContext & { refreshingImages: RefreshingImages; onChange: () => void };
+
+function createFrameElement(url: URL): HTMLIFrameElement {
+  const element = document.createElement('iframe');
+  element.setAttribute(FRAME_ATTRIBUTE, '');
+  element.setAttribute('sandbox', getSandboxTokens(isServerUrl(url.href)).join(' '));
+  // The allowlist `*` includes an opaque origin and the target of a redirect.
+  element.allow = 'autoplay *; fullscreen \'none\'; picture-in-picture \'none\'';
+  element.referrerPolicy = 'no-referrer';
+  element.title = url.hostname;
+  element.src = url.href;
+  return element;
+}
+
+/** Whether an external document has redirected `element` to the server, where it has the session and can read its parent. */
+function hasServerDocument(element: HTMLIFrameElement): boolean {
+  return element.contentDocument?.location.protocol.startsWith('http') ?? false;
+}
+
+function holdsSecret(url: URL, secret: string | undefined): boolean {
+  const parts = [url.username, url.password, ...url.pathname.split('/'), ...url.searchParams.values()];
+  return secret !== undefined && parts.some(part => part === secret || part === encodeURIComponent(secret) || part.includes(`api-key=${encodeURIComponent(secret)}`));
+}
+
+/** The frame is a child of the root element, so that it keeps playing when the page replaces the content of `body`. */
+export function createInlineFrame(options: InlineFrameOptions): InlineFrame {
+  const { secret, postMessage, getConfiguration, getTransform, refreshingImages, onChange } = options;
+  const styleSheet = adoptStyleSheet();
+  let frame: { element: HTMLIFrameElement; box: Rectangle; borderRadius: string } | null = null;
+  let requestCount = 0;
+
+  const getDesignRectangle = (image: Element) => toDesignRectangle(getRestingRectangle(image), getTransform());
+  const isCovering = (image: HTMLImageElement) => frame !== null && isSameRectangle(getDesignRectangle(image), frame.box);
+
+  function findNearestBox(origin: Point): Rectangle | undefined {
+    const page = { x: 0, y: 0, ...getTransform().designSize };
+    return [...document.images]
+      .filter(refreshingImages.isRefreshing)
+      .map(getDesignRectangle)
+      .filter(box => intersectRectangles(box, page))
+      .sort((first, second) => getDistance(origin, first) - getDistance(origin, second))[0];
+  }
+
+  function updateLayout(): void {
+    if (!frame)
+      return;
+    const { element, box, borderRadius } = frame;
+    const transform = getTransform();
+    const { x, y } = toScreenRectangle(box, transform);
+    styleSheet.replaceSync(`iframe[${FRAME_ATTRIBUTE}]{${formatImportantDeclarations({
+      'all': 'initial',
+      'position': 'fixed',
+      'left': 0,
+      'top': 0,
+      'z-index': 2147483647,
+      'width': `${box.width}px`,
+      'height': `${box.height}px`,
+      'border-radius': borderRadius,
+      'transform-origin': '0 0',
+      'transform': `translate(${x}px,${y}px) scale(${transform.scale})`,
+      'clip-path': createFrameClipPath(box, transform),
+    })}}`);
+    if (!element.isConnected)
+      document.documentElement.append(element);
+  }
+
+  function close(): void {
+    requestCount++;
+    frame?.element.remove();
+    frame = null;
+    onChange();
+  }
+
+  function showFrame(url: URL, box: Rectangle): void {
+    const element = createFrameElement(url);
+    element.addEventListener('load', () => hasServerDocument(element) && close());
+    const image = [...document.images].find(candidate => isSameRectangle(getDesignRectangle(candidate), box));
+    frame?.element.remove();
+    frame = { element, box, borderRadius: image ? getComputedStyle(image).borderRadius : '0' };
+    updateLayout();
+    onChange();
+  }
+
+  async function open(url: string, origin: Point | null): Promise<void> {
+    const requestNumber = ++requestCount;
+    await refreshingImages.probeImages();
+    if (requestNumber !== requestCount)
+      return;
+    const parsedUrl = parseUrl(url);
+    const box = getConfiguration().frameBox ?? findNearestBox(origin ?? { x: 0, y: 0 });
+    if (box && parsedUrl && isHttpUrl(parsedUrl) && !holdsSecret(parsedUrl, secret)) {
+      showFrame(parsedUrl, box);
+      postMessage({ type: 'frameOpened' });
+    }
+    else {
+      postMessage({ type: 'frameBoxMissing', url });
+    }
+  }
+
+  observeMutationsThrottled(updateLayout, LAYOUT_INTERVAL_MS);
+  return { open, close, updateLayout, isCovering };
+}

@@ -1,0 +1,57 @@
+import type { PageContext } from '../page-context';
+import type { InlineFrame } from './inline-frame';
+import type { RefreshingImages } from './refreshing-images';
+import { enforceMetaTag } from '../dom/meta-tags';
+import { observeMutations } from '../dom/mutations';
+import { isServerUrl } from '../urls';
+import { sandboxEmbeddedFrame, setFrameSuspended } from './embedded-frames';
+import { createInlineFrame } from './inline-frame';
+import { detectRefreshingImages } from './refreshing-images';
+import { setImageSuspended } from './suspend-images';
+import { blockPlayback, setPlayerSuspended } from './suspend-players';
+
+export type PageMedia = {
+  inlineFrame: InlineFrame;
+  refreshingImages: RefreshingImages;
+  /** Whether `image` refreshes, or may do so: an image on another host cannot be probed. */
+  isLiveImage: (image: HTMLImageElement) => boolean;
+  setRetained: (isRetained: boolean) => void;
+};
+
+/** Decides which of the page's images, iframes and players may load, and applies that again after each change to the DOM. */
+export function managePageMedia(context: PageContext): PageMedia {
+  let isRetained = false;
+  const refreshingImages = detectRefreshingImages(updateMedia);
+  const inlineFrame = createInlineFrame({ ...context, refreshingImages, onChange: updateMedia });
+
+  function isLiveImage(image: HTMLImageElement): boolean {
+    return refreshingImages.isRefreshing(image) || (image.src.startsWith('http') && !isServerUrl(image.src));
+  }
+
+  function updateMedia(): void {
+    for (const image of document.images)
+      setImageSuspended(image, isRetained ? isLiveImage(image) : inlineFrame.isCovering(image));
+    for (const player of document.querySelectorAll<HTMLMediaElement>('audio,video'))
+      setPlayerSuspended(player, isRetained);
+    for (const frame of document.querySelectorAll<HTMLIFrameElement>('body iframe')) {
+      setFrameSuspended(frame, isRetained);
+      sandboxEmbeddedFrame(frame);
+    }
+  }
+
+  function setRetained(nextIsRetained: boolean): void {
+    isRetained = nextIsRetained;
+    if (isRetained)
+      inlineFrame.close();
+    else
+      updateMedia();
+  }
+
+  // The page's URL holds the secret. Some video hosts refuse a request with no referrer, so the origin is still sent.
+  enforceMetaTag('referrer', 'strict-origin');
+  blockPlayback(() => isRetained);
+  updateMedia();
+  observeMutations(updateMedia);
+
+  return { inlineFrame, refreshingImages, isLiveImage, setRetained };
+}
