@@ -42,6 +42,7 @@ export default antfu(
     },
   },
   { files: ['{src,dev}/**/*.{ts,tsx}'], ...reactHooks.configs.flat.recommended },
+  { files: ['**/*.d.ts'], rules: { 'ts/consistent-type-definitions': 'off' } },
   { files: TEST_FILES, rules: { 'max-lines-per-function': 'off' } },
   { files: ['{dev,scripts,bench}/**'], rules: { 'no-console': 'off' } },
   restrictImports('src/app/**', []),

@@ -1,0 +1,80 @@
+import type { ReactNode } from 'react';
+import type { Tone } from './text';
+import { Pressable, View } from 'react-native';
+import { Icon } from './icon';
+import { Text } from './text';
+
+export const ROW_CLASS_NAME = 'min-h-15 flex-row items-center gap-3 px-4 py-2';
+
+export type RowLabelProps = {
+  title: string;
+  titleTone?: Tone;
+  description?: string;
+  descriptionTone?: Tone;
+};
+
+export function RowLabel({ title, titleTone, description, descriptionTone = 'muted' }: RowLabelProps) {
+  return (
+    <View className="grow basis-24">
+      <Text variant="row" tone={titleTone}>{title}</Text>
+      {description !== undefined && <Text variant="help" tone={descriptionTone}>{description}</Text>}
+    </View>
+  );
+}
+
+export function FieldError({ message, className }: { message: string | undefined; className?: string }) {
+  return message ? <Text role="alert" variant="help" tone="danger" className={className}>{message}</Text> : null;
+}
+
+type RowProps = RowLabelProps & {
+  /** Usually an `IconTile`. */
+  leading?: ReactNode;
+  /** Controls. They move below the label when the row is too narrow. */
+  children?: ReactNode;
+  error?: string;
+};
+
+/** A row that is not pressable itself and may hold controls. */
+export function Row({ leading, children, error, ...labelProps }: RowProps) {
+  return (
+    <View>
+      <View className={ROW_CLASS_NAME}>
+        {leading}
+        <View className="flex-1 flex-row flex-wrap items-center gap-x-3 gap-y-2">
+          <RowLabel {...labelProps} />
+          {children}
+        </View>
+      </View>
+      <FieldError message={error} className="px-4 pb-3" />
+    </View>
+  );
+}
+
+type PressableRowProps = RowLabelProps & {
+  leading?: ReactNode;
+  /** The current value, shown before the accessory. */
+  value?: string;
+  accessory?: 'chevron' | 'check' | 'none';
+  isSelected?: boolean;
+  onPress: () => void;
+};
+
+/** A row that is one button, named by its title. */
+export function PressableRow({ leading, value, accessory = 'chevron', isSelected = false, onPress, ...labelProps }: PressableRowProps) {
+  return (
+    <Pressable
+      role="button"
+      aria-label={labelProps.title}
+      accessibilityHint={[value, labelProps.description].filter(Boolean).join('. ')}
+      accessibilityState={{ selected: isSelected }}
+      onPress={() => onPress()}
+      className={`${ROW_CLASS_NAME} ${isSelected ? 'bg-selected' : 'active:bg-control'}`}
+    >
+      {leading}
+      <RowLabel {...labelProps} />
+      {value !== undefined && <Text tone="muted" numberOfLines={1} className="max-w-[45%]">{value}</Text>}
+      {accessory === 'chevron' && <Icon name="chevron-right" tone="muted" />}
+      {accessory === 'check' && <Icon name="check" tone="accent" />}
+    </Pressable>
+  );
+}

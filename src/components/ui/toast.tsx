@@ -1,0 +1,28 @@
+import type { MessageComponentProps } from 'react-native-flash-message';
+import { View } from 'react-native';
+import FlashMessage, { showMessage } from 'react-native-flash-message';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Icon } from './icon';
+import { Text } from './text';
+
+const TOAST_DURATION_MS = 3500;
+
+export function showToast(message: string, kind: 'success' | 'error' = 'success'): void {
+  showMessage({ message, type: kind === 'error' ? 'danger' : 'success' });
+}
+
+function Toast({ message }: MessageComponentProps) {
+  const isError = message.type === 'danger';
+  return (
+    <View className="items-center px-4" style={{ paddingTop: useSafeAreaInsets().top + 12 }}>
+      <View role="alert" className="max-w-full flex-row items-center gap-2 rounded-2xl border border-border bg-raised px-4 py-3 shadow-lg">
+        <Icon name={isError ? 'alert-circle' : 'check-circle'} tone={isError ? 'danger' : 'accent'} />
+        <Text variant="row" className="shrink">{message.message}</Text>
+      </View>
+    </View>
+  );
+}
+
+export function ToastHost() {
+  return <FlashMessage position="top" duration={TOAST_DURATION_MS} MessageComponent={Toast} />;
+}
