@@ -1,0 +1,53 @@
+import type { ReactNode } from 'react';
+import { useEffect, useRef, useState } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { ScopedTheme } from 'uniwind';
+import { EmptyState, Screen, useBackButton } from '@/components/ui';
+import { getBackoffDelay, MAX_BACKOFF_DELAY_MS } from '@/lib/backoff';
+import { getErrorMessage } from '@/lib/get-error-message';
+import { useAppContext } from '@/stores/app-context';
+
+/** A failure later than this after the previous one restarts the backoff. */
+const STABLE_PERIOD_MS = 2 * MAX_BACKOFF_DELAY_MS;
+
+function RecoveryScreen({ onRetry }: { onRetry: () => void }) {
+  const { t } = useTranslation();
+  useBackButton(onRetry);
+  return (
+    <ScopedTheme theme="dark">
+      <Screen>
+        <View className="flex-1 justify-center">
+          <EmptyState icon="restart" tint="accent" title={t('recovery.title')} description={t('recovery.description')} />
+        </View>
+      </Screen>
+    </ScopedTheme>
+  );
+}
+
+/** Remounts `children` after a render error, with backoff and without a touch. */
+export function RecoveryBoundary({ children }: { children: ReactNode }) {
+  const { logEvent } = useAppContext().stores;
+  const boundaryRef = useRef<ErrorBoundary>(null);
+  const [failure, setFailure] = useState<{ at: number; attemptIndex: number } | null>(null);
+
+  function recordFailure(error: unknown): void {
+    logEvent({ code: 'renderFailed', value: getErrorMessage(error) });
+    const at = Date.now();
+    setFailure(previous => ({ at, attemptIndex: previous && at - previous.at < STABLE_PERIOD_MS ? previous.attemptIndex + 1 : 0 }));
+  }
+
+  useEffect(() => {
+    if (!failure)
+      return;
+    const timer = setTimeout(() => boundaryRef.current?.resetErrorBoundary(), getBackoffDelay(failure.attemptIndex));
+    return () => clearTimeout(timer);
+  }, [failure]);
+
+  return (
+    <ErrorBoundary ref={boundaryRef} onError={recordFailure} fallbackRender={({ resetErrorBoundary }) => <RecoveryScreen onRetry={resetErrorBoundary} />}>
+      {children}
+    </ErrorBoundary>
+  );
+}

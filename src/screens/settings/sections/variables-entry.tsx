@@ -1,0 +1,3 @@
+import type { SectionEntry } from '../section-entry';
+
+export const variablesEntry: SectionEntry = { icon: 'variable', tint: 'violet', useSummary: () => '', Content: () => null };
