@@ -3,10 +3,10 @@ import { buildSync } from 'esbuild';
 
 const sourceByEntryPath = new Map<string, string>();
 
-/** Bundles a script that Metro does not serve, once per process. `entryPath` is relative to dev/preview. */
+/** Bundles a script that Metro does not serve, once per process. `entryPath` is absolute or relative to dev/preview. */
 export function bundleBrowserScript(entryPath: string): string {
   const source = sourceByEntryPath.get(entryPath) ?? buildSync({
-    entryPoints: [path.join(__dirname, '..', entryPath)],
+    entryPoints: [path.resolve(__dirname, '..', entryPath)],
     bundle: true,
     minify: true,
     write: false,

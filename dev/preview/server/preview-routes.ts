@@ -12,6 +12,7 @@ import { sendContent, serveFile } from './serve-file';
 export const BLANK_PAGE_PATH = '/preview/blank.html';
 
 const PANEL_DIRECTORY = path.join(__dirname, '../panel');
+const IMAGE_DIRECTORY = path.join(__dirname, '../../../assets/images');
 const FONT_PATH_PREFIX = '/preview/fonts/';
 const FONT_DIRECTORY = path.dirname(require.resolve('@expo-google-fonts/inter/package.json'));
 
@@ -36,6 +37,8 @@ export async function routePreviewRequest(
         : serveFile(response, PANEL_DIRECTORY, 'panel.html');
     case '/preview/panel.css':
       return serveFile(response, PANEL_DIRECTORY, 'panel.css');
+    case '/preview/images/logo.png':
+      return serveFile(response, IMAGE_DIRECTORY, 'logo.png');
     case '/preview/panel.js':
       return sendContent(response, '.js', bundleBrowserScript('panel/index.tsx'));
     case BRIDGE_SCRIPT_PATH:
