@@ -1,10 +1,5 @@
-import type { VariableFeed } from '@/lib/indigo/variable-feed';
-import type { Controller, ControllerContext } from '@/stores/controller';
-
-export type ConnectionController = Controller & { variableFeed: VariableFeed; reconnect: () => void };
-export function createConnectionController(_context: ControllerContext): ConnectionController {
-  return { start: () => () => {}, reconnect: () => {}, variableFeed: { onEvent: () => () => {}, getVariable: () => undefined, writeVariable: () => false } };
-}
+export type { ConnectionController } from './connection-controller';
+export { createConnectionController } from './connection-controller';
 /** Kiosk layer. */
 export const ConnectionDot = () => null;
 /** Beside the Settings title. */
