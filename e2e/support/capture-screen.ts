@@ -20,7 +20,7 @@ const MAX_FRAME_COUNT = 120;
 
 /** Returns the values that the comma-separated environment variable `variableName` lists, or by default all. */
 function selectValues<Value extends string>(values: readonly Value[], variableName: string): Value[] {
-  const names = process.env[variableName]?.split(',') ?? values;
+  const names: readonly string[] = process.env[variableName]?.split(',') ?? values;
   return names.map((name) => {
     const value = values.find(candidate => candidate === name);
     if (!value)

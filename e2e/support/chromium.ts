@@ -7,7 +7,7 @@ const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome', 'goog
 const MACOS_EXECUTABLE_PATHS = ['Chromium', 'Google Chrome'].map(name => `/Applications/${name}.app/Contents/MacOS/${name}`);
 
 function findChromium(): string {
-  const { CHROMIUM_PATH, PATH = '' } = process.env;
+  const { CHROMIUM_PATH, PATH = '' }: NodeJS.Dict<string> = process.env;
   const candidates = CHROMIUM_PATH
     ? [CHROMIUM_PATH]
     : [...EXECUTABLE_NAMES.flatMap(name => PATH.split(path.delimiter).map(directory => path.join(directory, name))), ...MACOS_EXECUTABLE_PATHS];

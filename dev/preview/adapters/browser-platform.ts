@@ -15,6 +15,12 @@ async function computeSha256(text: string): Promise<string> {
   return Array.from(new Uint8Array(digest), byte => byte.toString(16).padStart(2, '0')).join('');
 }
 
+const handleUncaughtErrors: PlatformServices['handleUncaughtErrors'] = (listener) => {
+  const handleError = (event: ErrorEvent) => listener(event.error ?? event.message);
+  window.addEventListener('error', handleError);
+  return () => window.removeEventListener('error', handleError);
+};
+
 export async function createBrowserPlatform(): Promise<PlatformServices> {
   await loadStoredFiles();
   const { operatingSystem, appVersion } = deviceConditions.getState();
@@ -30,6 +36,7 @@ export async function createBrowserPlatform(): Promise<PlatformServices> {
       onActiveChange: listener => deviceConditions.subscribe(conditions => conditions.isActive, isActive => listener(isActive)),
       onMemoryWarning: memoryWarningSignal.subscribe,
     },
+    handleUncaughtErrors,
     brightness: createBrightness(),
     keepAwake,
     orientation,
