@@ -1,0 +1,86 @@
+import type { Playback, PlaybackChannel } from './playback-channel';
+import type { SoundAsset } from './sound-library';
+import type { AudioStatus } from '@/platform/platform-services';
+import type { ControllerContext } from '@/stores/controller';
+import { getErrorMessage } from '@/lib/get-error-message';
+import { createInitializer } from './create-initializer';
+import { createPlayerPool, MAX_PLAYER_COUNT } from './player-pool';
+import { hasFile, listSounds } from './sound-library';
+
+/** Leaves room for the sound that is playing, so that preloading never evicts it. */
+const MAX_PRELOAD_COUNT = MAX_PLAYER_COUNT - 1;
+
+export function createSoundOutput({ stores, platform }: ControllerContext, channel: PlaybackChannel) {
+  const logFailure = (error: unknown) => stores.logEvent({ code: 'soundFailed', value: getErrorMessage(error) });
+  const initialize = createInitializer(() => platform.audio.initialize(), logFailure);
+  const pool = createPlayerPool(platform.audio, handleStatus);
+
+  function findSound(soundId: number | null): SoundAsset | undefined {
+    return listSounds(stores.settings.getState().sounds.imported, platform.fileSystem).find(sound => sound.id === soundId);
+  }
+
+  function endPlaybackOf(soundId: number): void {
+    const playback = channel.getPlayback();
+    if (playback?.soundId === soundId)
+      channel.endPlayback(playback);
+  }
+
+  function discardPlayer(soundId: number): void {
+    endPlaybackOf(soundId);
+    pool.releasePlayer(soundId);
+  }
+
+  /** A failed player stays unusable, so the next request gets a new one. */
+  function handleFailure(soundId: number, error: unknown): void {
+    logFailure(error);
+    discardPlayer(soundId);
+  }
+
+  function handleStatus(soundId: number, status: AudioStatus): void {
+    if (status.type === 'finished')
+      endPlaybackOf(soundId);
+    else if (status.type === 'failed')
+      handleFailure(soundId, status.message);
+  }
+
+  async function playSound(soundId: number, purpose: Playback['purpose'], volume: number): Promise<void> {
+    try {
+      const sound = findSound(soundId);
+      if (!sound || !hasFile(sound, platform.fileSystem))
+        return stores.logEvent({ code: 'soundMissing', value: String(soundId) });
+      void initialize();
+      channel.beginPlayback({ purpose, soundId, expectedDurationMs: sound.durationMs, stop: () => pool.stopPlayer(soundId) });
+      await pool.acquirePlayer({ id: soundId, file: sound.file }).play(volume);
+    }
+    catch (error) {
+      handleFailure(soundId, error);
+    }
+  }
+
+  function preloadSound(soundId: number | null): void {
+    try {
+      const sound = findSound(soundId);
+      if (sound && hasFile(sound, platform.fileSystem))
+        pool.acquirePlayer({ id: sound.id, file: sound.file });
+    }
+    catch (error) {
+      logFailure(error);
+    }
+  }
+
+  /** Releases the players of deleted or replaced files, and loads the press sounds. */
+  function refreshPlayers(): void {
+    pool.getLoadedSources().filter(({ id, file }) => findSound(id)?.file !== file).forEach(({ id }) => discardPlayer(id));
+    const { defaultSoundId, overrides } = stores.settings.getState().pressFeedback;
+    const pressSoundIds = new Set([defaultSoundId, ...overrides.map(override => override.soundId)]);
+    [...pressSoundIds].slice(0, MAX_PRELOAD_COUNT).forEach(preloadSound);
+  }
+
+  return {
+    initialize,
+    playSound,
+    refreshPlayers,
+    hasSound: (soundId: number) => findSound(soundId) !== undefined,
+    releasePlayers: () => pool.getLoadedSources().forEach(({ id }) => discardPlayer(id)),
+  };
+}
