@@ -41,6 +41,7 @@ export function createFakeDevice(server: Pick<FakeIndigo, 'fetch' | 'createWebSo
   const fileSystem = createFakeFileSystem();
   const activeChanges = createEventSource<boolean>();
   const memoryWarnings = createEventSource();
+  const uncaughtErrors = createEventSource<unknown>();
   const connectivityChanges = createEventSource<boolean>();
 
   const services = {
@@ -58,6 +59,7 @@ export function createFakeDevice(server: Pick<FakeIndigo, 'fetch' | 'createWebSo
     },
     crypto: { computeSha256: async text => createHash('sha256').update(text).digest('hex'), createRandomId: (): string => randomUUID() },
     appState: { isActive: () => state.isActive, onActiveChange: activeChanges.subscribe, onMemoryWarning: memoryWarnings.subscribe },
+    handleUncaughtErrors: uncaughtErrors.subscribe,
     brightness: { getLevel: async () => state.brightness, setLevel: async level => void (state.brightness = level) },
     keepAwake: { activate: async () => void (state.isKeptAwake = true), deactivate: async () => void (state.isKeptAwake = false) },
     orientation: {
@@ -98,6 +100,7 @@ export function createFakeDevice(server: Pick<FakeIndigo, 'fetch' | 'createWebSo
       activeChanges.emit(isActive);
     },
     emitMemoryWarning: memoryWarnings.emit,
+    emitUncaughtError: uncaughtErrors.emit,
     emitConnectivityChange: connectivityChanges.emit,
     getListenerCount: () => activeChanges.listeners.size + memoryWarnings.listeners.size + connectivityChanges.listeners.size,
   };

@@ -7,8 +7,13 @@ import { createPagesController } from '@/features/pages';
 import { createPressFeedbackController } from '@/features/press-feedback';
 import { createSoundsController } from '@/features/sounds';
 import { createVariablesController } from '@/features/variables';
+import { getErrorMessage } from '@/lib/get-error-message';
 import { combineSubscriptions } from '@/lib/signal';
 import { createCredentialLoader } from '@/stores/credentials';
+
+function createErrorLogger({ stores, platform }: ControllerContext): Controller {
+  return { start: () => platform.handleUncaughtErrors(error => stores.logEvent({ code: 'uncaughtError', value: getErrorMessage(error) })) };
+}
 
 /** Creates the controllers and connects them. Features meet here, since none imports another. */
 export function createServices(context: ControllerContext): Services & Controller {
@@ -30,6 +35,7 @@ export function createServices(context: ControllerContext): Services & Controlle
   });
 
   const controllers: Controller[] = [
+    createErrorLogger(context),
     createCredentialLoader(context),
     createDisplayController(context),
     dimming,

@@ -101,6 +101,8 @@ export type DeviceServices = {
     onActiveChange: (listener: (isActive: boolean) => void) => Unsubscribe;
     onMemoryWarning: (listener: () => void) => Unsubscribe;
   };
+  /** Reports an error that nothing caught to `listener`, and keeps the app running. */
+  handleUncaughtErrors: (listener: (error: unknown) => void) => Unsubscribe;
   brightness: {
     getLevel: () => Promise<number>;
     setLevel: (level: number) => Promise<void>;
