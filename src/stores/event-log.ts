@@ -51,6 +51,8 @@ export const EVENT_KINDS = {
   deviceCallFailed: 'error',
   /** value: the error message */
   renderFailed: 'error',
+  /** value: the error message */
+  uncaughtError: 'error',
   /** value: the path of the setting */
   settingReset: 'error',
   /** value: the stored format version */
