@@ -1,0 +1,59 @@
+import type { ReactNode } from 'react';
+import type { ServerAccess } from '@/lib/indigo/server-access';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { getFailureReason } from '@/lib/indigo/indigo-error';
+import { usePagesQuery } from './page-picker-query';
+import { Button, EmptyState, LoadingState, Notice, SearchList, Sheet } from './ui';
+import { useFailureText } from './use-failure-text';
+
+type PagePickerSheetProps = {
+  /** May be a server that has not been saved yet. */
+  access: ServerAccess;
+  title: string;
+  selectedIds: number[];
+  /** The sheet stays open until the parent stops rendering it. */
+  onSelect: (pageId: number) => void;
+  onClose: () => void;
+};
+
+/** A searchable list of the server's control pages. While the saved server cannot be read, it lists the last known pages. */
+export function PagePickerSheet({ access, title, selectedIds, onSelect, onClose }: PagePickerSheetProps) {
+  const { t } = useTranslation();
+  const { query, savedPages } = usePagesQuery(access);
+  const failureText = useFailureText(getFailureReason(query.error));
+  const pages = query.data ?? savedPages;
+  const isShowingSavedPages = !query.isPending && !query.data && savedPages.length > 0;
+
+  const items = useMemo(() => {
+    const collator = new Intl.Collator('en', { numeric: true });
+    return pages
+      .map(({ id, name, size }) => ({
+        id,
+        title: name,
+        description: size ? t('connection.picker.pageIdAndSize', { id, ...size }) : t('connection.picker.pageId', { id }),
+      }))
+      .sort((first, second) => collator.compare(first.title, second.title));
+  }, [pages, t]);
+
+  const retryButton = <Button label={t('common.retry')} variant="secondary" size="small" isLoading={query.isFetching} onPress={query.refetch} />;
+
+  function renderPlaceholder(): ReactNode {
+    if (query.isFetching)
+      return <LoadingState label={t('connection.picker.loading')} />;
+    if (query.isError)
+      return <EmptyState icon="lan-disconnect" tint="red" {...failureText}>{retryButton}</EmptyState>;
+    if (query.data)
+      return <EmptyState icon="view-dashboard-outline" title={t('connection.picker.empty')} description={t('connection.picker.emptyHelp')}>{retryButton}</EmptyState>;
+    return <EmptyState icon="alert-circle-outline" tint="red" title={t('connection.picker.feedFailed')} description={t('connection.picker.feedFailedHelp')}>{retryButton}</EmptyState>;
+  }
+
+  return (
+    <Sheet title={title} onClose={onClose} isFullHeight>
+      {isShowingSavedPages && (
+        <Notice kind="warning" icon="cloud-off-outline" title={t('connection.picker.offline')} description={t('connection.picker.offlineHelp')}>{retryButton}</Notice>
+      )}
+      <SearchList items={items} selectedIds={selectedIds} onSelect={onSelect} placeholder={items.length === 0 && renderPlaceholder()} />
+    </Sheet>
+  );
+}
