@@ -1,3 +1,13 @@
 import type { SectionEntry } from '../section-entry';
+import { useVariablesSummary, VariablesSection } from '@/features/variables';
+import { useServices } from '../../services-context';
 
-export const variablesEntry: SectionEntry = { icon: 'variable', tint: 'violet', useSummary: () => '', Content: () => null };
+function useSummary(): string {
+  return useVariablesSummary(useServices().variables);
+}
+
+function Content() {
+  return <VariablesSection controller={useServices().variables} />;
+}
+
+export const variablesEntry: SectionEntry = { icon: 'variable', tint: 'violet', useSummary, Content };
