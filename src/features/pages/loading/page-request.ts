@@ -1,0 +1,62 @@
+import type { PageView } from '../views/reduce-page-views';
+import type { RuntimeState } from '@/stores/runtime-schema';
+import type { Settings } from '@/stores/settings-schema';
+import { isPagePermitted } from '../page-policy';
+
+/** Some servers answer an unknown page ID with 500, so a request does not repeat it without limit. */
+const MAX_SERVER_ERROR_COUNT = 3;
+
+export type PageRequest = {
+  pageId: number;
+  /** `restore` is the app's own request, which replaces a missing, stale or forbidden visible page. */
+  cause: 'link' | 'back' | 'push' | 'idle' | 'newDefault' | 'restore';
+  revalidateImages?: boolean;
+  /** The number of 500 replies while the socket was connected. */
+  serverErrorCount?: number;
+};
+
+/** `unavailable` covers a network error, a timeout and every HTTP error without a reason of its own. */
+export type FailureReason = 'notFound' | 'serverError' | 'unavailable';
+
+export function getFailureReason(statusCode: number | undefined): FailureReason {
+  if (statusCode === 404)
+    return 'notFound';
+  return statusCode === 500 ? 'serverError' : 'unavailable';
+}
+
+/** Returns the request that puts a working, permitted page on the screen, or null when there is one or none can be named. */
+export function getRestoreRequest(visibleView: PageView | undefined, settings: Settings, runtime: RuntimeState): PageRequest | null {
+  const currentPageId = visibleView?.pageId ?? runtime.currentPageId;
+  const isPermitted = currentPageId !== null && isPagePermitted(currentPageId, settings, runtime);
+  if (isPermitted && visibleView && !visibleView.isStale)
+    return null;
+  const pageId = isPermitted ? currentPageId : settings.server.defaultPageId;
+  return pageId === null ? null : { pageId, cause: 'restore' };
+}
+
+type FailureContext = {
+  reason: FailureReason;
+  defaultPageId: number | null;
+  hasVisiblePage: boolean;
+  isConnected: boolean;
+};
+
+/** A null `request` stands for the result of `getRestoreRequest` at the time of the attempt. */
+export type NextAttempt = { request: PageRequest | null; isDelayed: boolean };
+
+/** Decides what to load after `request` has failed, and whether to wait first. */
+export function planNextAttempt(request: PageRequest, { reason, defaultPageId, hasVisiblePage, isConnected }: FailureContext): NextAttempt {
+  if (request.cause === 'restore') {
+    const mayBeDeleted = reason === 'notFound' || (reason === 'serverError' && !hasVisiblePage);
+    return mayBeDeleted && defaultPageId !== null && request.pageId !== defaultPageId
+      ? { request: { pageId: defaultPageId, cause: 'restore' }, isDelayed: false }
+      : { request: null, isDelayed: true };
+  }
+
+  // A person taps again and the idle timer fires again, but nothing repeats a push or a change of the default page.
+  const isSentOnce = request.cause === 'push' || request.cause === 'newDefault';
+  const serverErrorCount = (request.serverErrorCount ?? 0) + (reason === 'serverError' && isConnected ? 1 : 0);
+  return isSentOnce && reason !== 'notFound' && serverErrorCount < MAX_SERVER_ERROR_COUNT
+    ? { request: { ...request, serverErrorCount }, isDelayed: true }
+    : { request: null, isDelayed: false };
+}

@@ -1,0 +1,57 @@
+import type { PageView, PageViewAction, RetentionPolicy } from './reduce-page-views';
+import type { PageCommand } from '@/lib/page-bridge/page-commands';
+import type { Unsubscribe } from '@/lib/signal';
+import type { WebViewHandle } from '@/platform/platform-services';
+import type { Store } from '@/stores/persisted-store';
+import type { Settings } from '@/stores/settings-schema';
+import type { Stores } from '@/stores/stores';
+import { createCommandScript } from '@/lib/page-bridge/page-injection';
+import { createMemoryStore } from '@/stores/persisted-store';
+import { getAllowlist } from '../page-policy';
+import { findViewByStatus, reducePageViews } from './reduce-page-views';
+
+/** The list of web views, and the channel to each mounted one. */
+export type PageViews = {
+  store: Store<{ views: PageView[] }>;
+  dispatch: (action: PageViewAction) => void;
+  getView: (key: string) => PageView | undefined;
+  getVisibleView: () => PageView | undefined;
+  getLoadingView: () => PageView | undefined;
+  attachHandle: (key: string, handle: WebViewHandle) => Unsubscribe;
+  sendCommand: (key: string, command: PageCommand) => void;
+  sendToVisibleView: (command: PageCommand) => void;
+};
+
+function getRetentionPolicy(settings: Settings): RetentionPolicy {
+  // The reflector throttles heavy use, and a retained page keeps polling.
+  const isReflector = /\.indigodomo\.net\.?$/.test(settings.server.host);
+  return { isEnabled: !isReflector, defaultPageId: settings.server.defaultPageId, allowlist: getAllowlist(settings) };
+}
+
+export function createPageViews({ settings }: Stores): PageViews {
+  const store = createMemoryStore<{ views: PageView[] }>({ views: [] });
+  const handles = new Map<string, WebViewHandle>();
+  const getVisibleView = () => findViewByStatus(store.getState().views, 'visible');
+
+  function sendCommand(key: string, command: PageCommand): void {
+    handles.get(key)?.injectJavaScript(createCommandScript(command));
+  }
+
+  return {
+    store,
+    dispatch: action => store.setState(({ views }) => ({ views: reducePageViews(views, action, getRetentionPolicy(settings.getState())) })),
+    getView: key => store.getState().views.find(view => view.key === key),
+    getVisibleView,
+    getLoadingView: () => findViewByStatus(store.getState().views, 'loading'),
+    attachHandle: (key, handle) => {
+      handles.set(key, handle);
+      return () => void handles.delete(key);
+    },
+    sendCommand,
+    sendToVisibleView: (command) => {
+      const visibleView = getVisibleView();
+      if (visibleView)
+        sendCommand(visibleView.key, command);
+    },
+  };
+}
