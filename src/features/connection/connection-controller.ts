@@ -16,14 +16,8 @@ export type ConnectionController = Controller & {
 
 export function createConnectionController(context: ControllerContext): ConnectionController {
   const { stores, platform } = context;
-  const variables = createVariableCache(logOversizedValue);
+  const variables = createVariableCache();
   let loop: ReconnectLoop | null = null;
-
-  function logOversizedValue(variableId: number, value: string): void {
-    const { pageVarId, brightnessVarId, soundVarId } = stores.settings.getState().variables;
-    if ([pageVarId, brightnessVarId, soundVarId].includes(variableId))
-      stores.logEvent({ code: 'valueIgnored', variableId, value });
-  }
 
   function logMissingSecret(): void {
     const { isLoaded, credential } = stores.credentials.getState();

@@ -1,8 +1,7 @@
-export type { ConnectionController } from './connection-controller';
-export { createConnectionController } from './connection-controller';
-/** Kiosk layer. */
-export const ConnectionDot = () => null;
-/** Beside the Settings title. */
-export const ConnectionBadge = () => null;
-/** Above the section list: authFailed or a missing secret. */
-export const ConnectionBanner = (_props: { onPress: () => void }) => null;
+export { ConnectionBadge } from './components/connection-badge';
+export { ConnectionBanner } from './components/connection-banner';
+export { ConnectionDot } from './components/connection-dot';
+export { ConnectionForm } from './components/connection-form';
+export { ConnectionSection } from './components/connection-section';
+export { type ConnectionController, createConnectionController } from './connection-controller';
+export { useServerLabel } from './hooks/use-server-label';

@@ -1,3 +1,9 @@
 import type { SectionEntry } from '../section-entry';
+import { ConnectionSection, useServerLabel } from '@/features/connection';
+import { useServices } from '../../services-context';
 
-export const connectionEntry: SectionEntry = { icon: 'lan-connect', tint: 'green', useSummary: () => '', Content: () => null };
+function ConnectionContent() {
+  return <ConnectionSection controller={useServices().connection} />;
+}
+
+export const connectionEntry: SectionEntry = { icon: 'lan-connect', tint: 'green', useSummary: useServerLabel, Content: ConnectionContent };

@@ -1,0 +1,16 @@
+import { useTranslation } from 'react-i18next';
+import { Button, Notice } from '@/components/ui';
+import { useConnectionStatus } from '../hooks/use-connection-status';
+
+/** Shown in Settings for the failures that only the owner can fix. `onPress` opens the Connection section. */
+export function ConnectionBanner({ onPress }: { onPress: () => void }) {
+  const { t } = useTranslation();
+  const status = useConnectionStatus();
+  if (status !== 'authFailed' && status !== 'secretMissing')
+    return null;
+  return (
+    <Notice kind="error" title={t(`connection.banner.${status}.title`)} description={t(`connection.banner.${status}.description`)}>
+      <Button label={t('connection.banner.action')} variant="secondary" size="small" onPress={onPress} />
+    </Notice>
+  );
+}
