@@ -1,2 +1,8 @@
-/** Below the section list, while there is no PIN. */
-export const PinSuggestion = (_props: { onPress: () => void }) => null;
+export { PinPrompt } from './components/pin-prompt';
+export { PinRecoveryForm } from './components/pin-recovery-form';
+export { PinSuggestion } from './components/pin-suggestion';
+export { SecuritySection, useSecuritySummary } from './components/security-section';
+export { SetPinButton } from './components/set-pin-button';
+export { UnreadablePin } from './components/unreadable-pin';
+export { useLockoutSeconds } from './hooks/use-lockout-seconds';
+export { loadPinStatus, type PinStatus } from './pin';
