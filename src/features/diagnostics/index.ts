@@ -1,0 +1,2 @@
+export { DiagnosticsSection } from './components/diagnostics-section';
+export { useDiagnosticsSummary } from './hooks/use-diagnostics-summary';

@@ -1,0 +1,50 @@
+import type { EventVocabulary } from './describe-event';
+import type { ControllerContext } from '@/stores/controller';
+import type { SocketEvent } from '@/stores/event-log';
+import { getErrorMessage } from '@/lib/get-error-message';
+import { redactSecret } from '@/lib/indigo/redact-secret';
+import { getServerOrigin } from '@/lib/indigo/server-access';
+import { describeEvent } from './describe-event';
+
+const LOG_FILE_NAME = 'sconce-log.txt';
+
+/** Formats the local time as "2030-01-15 21:04:05", like Indigo's own event log. */
+function formatTimestamp(time: number): string {
+  const localTime = time - new Date(time).getTimezoneOffset() * 60_000;
+  return new Date(localTime).toISOString().slice(0, 19).replace('T', ' ');
+}
+
+function formatEvent(event: SocketEvent, vocabulary: EventVocabulary): string {
+  const { title, description } = describeEvent(event, vocabulary);
+  const { code, pageId, variableId, count, firstAt } = event;
+  const identifiers = [code, pageId && `pageId=${pageId}`, variableId && `variableId=${variableId}`].filter(Boolean).join(' ');
+  const repeats = count > 1 ? vocabulary.t('diagnostics.repeats', { count, time: formatTimestamp(firstAt) }) : null;
+  return [`${formatTimestamp(event.at)}  ${title} [${identifiers}]`, description, repeats].filter(Boolean).join('\n  ');
+}
+
+function formatLog({ stores, platform }: ControllerContext, vocabulary: EventVocabulary): string {
+  const { t } = vocabulary;
+  const header = t('diagnostics.share.header', {
+    version: platform.appVersion,
+    system: t(`diagnostics.systems.${platform.operatingSystem}`),
+    time: formatTimestamp(Date.now()),
+    server: getServerOrigin(stores.settings.getState().server),
+    connection: t(`diagnostics.connection.${stores.session.getState().connectionState}`),
+  });
+  const text = [header, ...stores.eventLog.getState().events.map(event => formatEvent(event, vocabulary))].join('\n\n');
+  // `logEvent` masks only the secret that was loaded at the time, and no page or variable name.
+  return `${redactSecret(text, stores.credentials.getState().credential?.secret)}\n`;
+}
+
+/** Opens the system's share sheet with the log as a text file. Resolves with false when that fails. */
+export async function shareLog(context: ControllerContext, vocabulary: EventVocabulary): Promise<boolean> {
+  const { fileSystem, sharing } = context.platform;
+  try {
+    await sharing.shareFile(fileSystem.writeCacheFile(LOG_FILE_NAME, formatLog(context, vocabulary)), 'text/plain');
+    return true;
+  }
+  catch (error) {
+    context.stores.logEvent({ code: 'deviceCallFailed', value: getErrorMessage(error) });
+    return false;
+  }
+}
