@@ -1,6 +1,3 @@
-import type { Controller, ControllerContext } from '@/stores/controller';
-
-/** Keeps the screen awake and applies the rotation lock. */
-export function createDisplayController(_context: ControllerContext): Controller {
-  return { start: () => () => {} };
-}
+export { DisplaySection } from './components/display-section';
+export { createDisplayController } from './display-controller';
+export { useDisplaySummary } from './hooks/use-display-summary';

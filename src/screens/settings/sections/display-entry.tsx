@@ -1,3 +1,10 @@
 import type { SectionEntry } from '../section-entry';
+import { DisplaySection, useDisplaySummary } from '@/features/display';
+import { useServices } from '../../services-context';
 
-export const displayEntry: SectionEntry = { icon: 'fit-to-screen-outline', tint: 'sky', useSummary: () => '', Content: () => null };
+function DisplayContent() {
+  const { pages } = useServices();
+  return <DisplaySection bridge={pages.bridge} reloadPage={pages.reloadPage} />;
+}
+
+export const displayEntry: SectionEntry = { icon: 'fit-to-screen-outline', tint: 'sky', useSummary: useDisplaySummary, Content: DisplayContent };

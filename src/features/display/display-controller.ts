@@ -1,0 +1,50 @@
+import type { Controller, ControllerContext } from '@/stores/controller';
+import { getErrorMessage } from '@/lib/get-error-message';
+import { combineSubscriptions } from '@/lib/signal';
+
+function logDeviceError({ stores }: ControllerContext, error: unknown): void {
+  stores.logEvent({ code: 'deviceCallFailed', value: getErrorMessage(error) });
+}
+
+/** Locks the current orientation and stores it. Resolves with false, and stores nothing, when the device refuses. */
+export async function lockCurrentOrientation(context: ControllerContext): Promise<boolean> {
+  const { stores, platform } = context;
+  try {
+    const lockedOrientation = await platform.orientation.getCurrent();
+    await platform.orientation.lock(lockedOrientation);
+    stores.updateSettings('display', { lockedOrientation });
+    return true;
+  }
+  catch (error) {
+    logDeviceError(context, error);
+    return false;
+  }
+}
+
+/** Keeps the screen awake and applies the rotation lock. */
+export function createDisplayController(context: ControllerContext): Controller {
+  const { stores, platform: { appState, keepAwake, orientation } } = context;
+  const logError = (error: unknown) => logDeviceError(context, error);
+
+  function applyRotationLock(): void {
+    const { lockedOrientation } = stores.settings.getState().display;
+    (lockedOrientation ? orientation.lock(lockedOrientation) : orientation.unlock()).catch(logError);
+  }
+
+  function applyScreenState(): void {
+    keepAwake.activate().catch(logError);
+    applyRotationLock();
+  }
+
+  return {
+    start: () => {
+      applyScreenState();
+      return combineSubscriptions([
+        stores.settings.subscribe(settings => settings.display.lockedOrientation, applyRotationLock),
+        // On Android both calls fail while the app has no activity, so they are repeated in the foreground.
+        appState.onActiveChange(isActive => isActive && applyScreenState()),
+        () => void keepAwake.deactivate().catch(logError),
+      ]);
+    },
+  };
+}
