@@ -1,12 +1,4 @@
-import type { VisiblePageBridge } from '@/lib/page-bridge/page-messages';
-import type { Controller, ControllerContext } from '@/stores/controller';
-
-export type PressFeedbackController = Controller;
-export function createPressFeedbackController(
-  _context: ControllerContext,
-  _dependencies: { bridge: VisiblePageBridge; playSound: (soundId: number) => void },
-): PressFeedbackController {
-  return { start: () => () => {} };
-}
-/** Kiosk layer: flash and ripple. */
-export const PressOverlay = (_props: { controller: PressFeedbackController }) => null;
+export { PressFeedbackSection } from './components/press-feedback-section';
+export { PressOverlay } from './components/press-overlay';
+export { usePressFeedbackSummary } from './hooks/use-press-feedback-summary';
+export { createPressFeedbackController, type PressFeedbackController } from './press-feedback-controller';

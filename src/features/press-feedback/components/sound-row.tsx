@@ -1,0 +1,73 @@
+import type { SoundChoices } from '../sound-choices';
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button, Group, IconButton, PressableRow, Sheet, Text } from '@/components/ui';
+import { getSoundName } from '../sound-choices';
+
+type SoundRowProps = {
+  title: string;
+  soundChoices: SoundChoices;
+  soundId: number | null;
+  onChange: (soundId: number | null) => void;
+};
+
+/** The sheet stays open after a choice, so that sounds can be compared. */
+function SoundSheet({ title, soundChoices, soundId, onChange, onClose }: SoundRowProps & { onClose: () => void }) {
+  const { t } = useTranslation();
+  const { sounds, previewSound, stopPreview } = soundChoices;
+
+  function getSelectionProps(optionId: number | null) {
+    const isSelected = optionId === soundId;
+    function selectSound(): void {
+      onChange(optionId);
+      if (optionId === null)
+        stopPreview();
+      else
+        previewSound(optionId);
+    }
+    return { isSelected, accessory: isSelected ? 'check' : 'none', onPress: selectSound } as const;
+  }
+
+  return (
+    <Sheet title={title} onClose={onClose}>
+      <Text variant="help" tone="muted" className="px-1">{t('pressFeedback.sound.pickerHelp')}</Text>
+      <Group>
+        <PressableRow title={t('pressFeedback.sound.none')} {...getSelectionProps(null)} />
+        {sounds.map(({ id, name, file }) => (
+          <PressableRow
+            key={id}
+            title={name}
+            description={t(file === null ? 'pressFeedback.sound.fileMissing' : 'pressFeedback.sound.id', { id })}
+            descriptionTone={file === null ? 'warning' : 'muted'}
+            {...getSelectionProps(id)}
+          />
+        ))}
+      </Group>
+      <Button label={t('common.done')} onPress={onClose} />
+    </Sheet>
+  );
+}
+
+export function SoundRow(props: SoundRowProps) {
+  const { t } = useTranslation();
+  const { title, soundId, soundChoices: { sounds, previewSound, stopPreview } } = props;
+  const [isChoosing, setIsChoosing] = useState(false);
+  const soundName = getSoundName(sounds, soundId);
+
+  useEffect(() => stopPreview, [stopPreview]);
+
+  return (
+    <View className="flex-row items-center">
+      <View className="flex-1">
+        <PressableRow title={title} description={soundName} onPress={() => setIsChoosing(true)} />
+      </View>
+      {soundId !== null && (
+        <View className="pr-4">
+          <IconButton icon="play" label={t('pressFeedback.sound.play', { name: soundName })} hasBackground onPress={() => previewSound(soundId)} />
+        </View>
+      )}
+      {isChoosing && <SoundSheet {...props} onClose={() => setIsChoosing(false)} />}
+    </View>
+  );
+}
