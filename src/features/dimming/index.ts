@@ -1,8 +1,4 @@
-import type { Controller, ControllerContext } from '@/stores/controller';
-
-export type DimmingController = Controller & { handlePagePush: () => void };
-export function createDimmingController(_context: ControllerContext): DimmingController {
-  return { start: () => () => {}, handlePagePush: () => {} };
-}
-/** Kiosk layer: the black overlay, which also takes the waking touch. */
-export const DimmingOverlay = (_props: { controller: DimmingController }) => null;
+export { DimmingOverlay } from './components/dimming-overlay';
+export { DimmingSection } from './components/dimming-section';
+export { createDimmingController, type DimmingController } from './dimming-controller';
+export { useDimmingSummary } from './use-dimming-summary';

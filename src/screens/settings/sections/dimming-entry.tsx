@@ -1,3 +1,9 @@
 import type { SectionEntry } from '../section-entry';
+import { DimmingSection, useDimmingSummary } from '@/features/dimming';
+import { useServices } from '../../services-context';
 
-export const dimmingEntry: SectionEntry = { icon: 'weather-night', tint: 'amber', useSummary: () => '', Content: () => null };
+function DimmingContent() {
+  return <DimmingSection controller={useServices().dimming} />;
+}
+
+export const dimmingEntry: SectionEntry = { icon: 'weather-night', tint: 'amber', useSummary: useDimmingSummary, Content: DimmingContent };
