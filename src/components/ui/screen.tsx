@@ -18,7 +18,7 @@ export function Screen({ isTransparent = false, children }: ScreenProps) {
   return (
     <View className="flex-1">
       {!isTransparent && (
-        <LinearGradient colors={colors} locations={[0, 0.4, 1]} start={{ x: 0.44, y: 0 }} end={{ x: 0.56, y: 0.6 }} style={StyleSheet.absoluteFill} />
+        <LinearGradient colors={colors} locations={[0, 0.26, 0.6]} start={{ x: 0.41, y: 0 }} end={{ x: 0.59, y: 1 }} style={StyleSheet.absoluteFill} />
       )}
       <View className="flex-1" style={!isTransparent && padding}>{children}</View>
     </View>

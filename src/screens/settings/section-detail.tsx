@@ -15,7 +15,7 @@ export function SectionDetail({ sectionId, onBack }: SectionDetailProps) {
   const { Content } = SECTION_ENTRIES[sectionId];
   return (
     <View className="flex-1">
-      <View className="min-h-20 w-full max-w-198 flex-row items-center gap-3 self-center px-4 pt-6 pb-3">
+      <View className="min-h-18 w-full max-w-198 flex-row items-center gap-3 self-center px-4 pt-4 pb-2">
         {onBack && <IconButton icon="arrow-left" label={t('common.back')} onPress={onBack} hasBackground />}
         <Text role="heading" variant="heading" className="flex-1">{t(`settings.sections.${sectionId}`)}</Text>
       </View>

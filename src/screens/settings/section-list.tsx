@@ -32,7 +32,7 @@ export function SectionList({ selectedId, onSelect, onClose }: SectionListProps)
   const { t } = useTranslation();
   return (
     <View className="flex-1">
-      <View className="min-h-20 flex-row flex-wrap items-center justify-between gap-x-3 px-4 pt-6 pb-3">
+      <View className="min-h-18 flex-row flex-wrap content-center items-center justify-between gap-x-3 px-4 pt-4 pb-2">
         <Text role="heading" variant="title">{t('settings.title')}</Text>
         <ConnectionBadge />
       </View>
@@ -43,7 +43,7 @@ export function SectionList({ selectedId, onSelect, onClose }: SectionListProps)
           {SECTION_IDS.map(sectionId => <SectionRow key={sectionId} sectionId={sectionId} selectedId={selectedId} onSelect={onSelect} />)}
         </Group>
       </ScrollView>
-      <Button label={t('settings.backToKiosk')} icon="arrow-left" onPress={onClose} className="mx-4 mt-3 mb-4" />
+      <Button label={t('settings.backToKiosk')} icon="arrow-left" onPress={onClose} className="mx-4 my-3" />
     </View>
   );
 }
