@@ -1,33 +1,20 @@
 import type { VariableRole } from '../variable-roles';
-import type { IconName, SearchItem } from '@/components/ui';
+import type { SearchItem } from '@/components/ui';
 import type { IndigoVariable } from '@/lib/indigo/variable-feed';
 import { useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, EmptyState, LoadingState, SearchList, Sheet } from '@/components/ui';
+import { useFailureText } from '@/components/use-failure-text';
 import { fetchVariables } from '@/lib/indigo/http-client';
 import { getFailureReason, IndigoError } from '@/lib/indigo/indigo-error';
 import { useAppContext, useServerAccess, useSettings } from '@/stores/app-context';
 import { useCreateExcerpt } from '../hooks/use-create-excerpt';
 import { findRole, getVariableId } from '../variable-roles';
 
-const PLACEHOLDER_ICONS = {
-  empty: 'variable',
-  offline: 'lan-disconnect',
-  refused: 'key-alert-outline',
-  failed: 'alert-circle-outline',
-} satisfies Record<string, IconName>;
-
 /** Avoids `localeCompare`, which on Hermes makes a platform call for each of tens of thousands of comparisons. */
 function compareTitles(first: SearchItem, second: SearchItem): number {
   return first.title.toLowerCase() < second.title.toLowerCase() ? -1 : 1;
-}
-
-function getErrorKind(error: unknown): keyof typeof PLACEHOLDER_ICONS {
-  const reason = getFailureReason(error);
-  if (reason === 'authRefused')
-    return 'refused';
-  return reason === 'unreachable' || reason === 'untrustedCertificate' ? 'offline' : 'failed';
 }
 
 function useVariablesQuery() {
@@ -74,23 +61,17 @@ export function VariablePicker({ role, onSelect, onClose }: VariablePickerProps)
   const selectedId = useSettings(settings => getVariableId(settings, role));
   const query = useVariablesQuery();
   const items = useSearchItems(query.data);
+  const failureText = useFailureText(getFailureReason(query.error));
 
   function renderPlaceholder() {
     if (items.length > 0)
       return null;
     if (query.isFetching)
       return <LoadingState label={t('variables.picker.loading')} />;
-    const kind = query.isError ? getErrorKind(query.error) : 'empty';
-    return (
-      <EmptyState
-        icon={PLACEHOLDER_ICONS[kind]}
-        tint={query.isError ? 'red' : 'violet'}
-        title={t(`variables.picker.${kind}.title`)}
-        description={t(`variables.picker.${kind}.description`)}
-      >
-        <Button label={t('common.retry')} variant="secondary" size="small" icon="refresh" onPress={query.refetch} />
-      </EmptyState>
-    );
+    const retryButton = <Button label={t('common.retry')} variant="secondary" size="small" onPress={query.refetch} />;
+    if (query.isError)
+      return <EmptyState icon="lan-disconnect" tint="red" {...failureText}>{retryButton}</EmptyState>;
+    return <EmptyState icon="variable" title={t('variables.picker.empty.title')} description={t('variables.picker.empty.description')}>{retryButton}</EmptyState>;
   }
 
   return (
