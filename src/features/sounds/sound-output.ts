@@ -4,18 +4,15 @@ import type { AudioStatus } from '@/platform/platform-services';
 import type { ControllerContext } from '@/stores/controller';
 import { getErrorMessage } from '@/lib/get-error-message';
 import { createInitializer } from './create-initializer';
-import { createPlayerPool, MAX_PLAYER_COUNT } from './player-pool';
+import { createPlayerPool } from './player-pool';
 import { hasFile, listSounds } from './sound-library';
-
-/** Leaves room for the sound that is playing, so that preloading never evicts it. */
-const MAX_PRELOAD_COUNT = MAX_PLAYER_COUNT - 1;
 
 export function createSoundOutput({ stores, platform }: ControllerContext, channel: PlaybackChannel) {
   const logFailure = (error: unknown) => stores.logEvent({ code: 'soundFailed', value: getErrorMessage(error) });
   const initialize = createInitializer(() => platform.audio.initialize(), logFailure);
   const pool = createPlayerPool(platform.audio, handleStatus);
 
-  function findSound(soundId: number | null): SoundAsset | undefined {
+  function findSound(soundId: number): SoundAsset | undefined {
     return listSounds(stores.settings.getState().sounds.imported, platform.fileSystem).find(sound => sound.id === soundId);
   }
 
@@ -57,7 +54,7 @@ export function createSoundOutput({ stores, platform }: ControllerContext, chann
     }
   }
 
-  function preloadSound(soundId: number | null): void {
+  function preloadSound(soundId: number): void {
     try {
       const sound = findSound(soundId);
       if (sound && hasFile(sound, platform.fileSystem))
@@ -73,7 +70,7 @@ export function createSoundOutput({ stores, platform }: ControllerContext, chann
     pool.getLoadedSources().filter(({ id, file }) => findSound(id)?.file !== file).forEach(({ id }) => discardPlayer(id));
     const { defaultSoundId, overrides } = stores.settings.getState().pressFeedback;
     const pressSoundIds = new Set([defaultSoundId, ...overrides.map(override => override.soundId)]);
-    [...pressSoundIds].slice(0, MAX_PRELOAD_COUNT).forEach(preloadSound);
+    pool.pinSounds([...pressSoundIds].filter(soundId => soundId !== null)).forEach(preloadSound);
   }
 
   return {
