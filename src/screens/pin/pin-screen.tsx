@@ -32,18 +32,16 @@ export function PinScreen({ status, onUnreadable, onRetry, onUnlock, onClose }: 
 
   return (
     <Screen>
-      <View className="flex-1">
-        <ScrollPane className="justify-center px-4 py-4">
-          {isRecovering && <PinRecoveryForm lockoutSeconds={lockoutSeconds} onRecover={onUnlock} />}
-          {!isRecovering && status === 'set' && (
-            <PinPrompt lockoutSeconds={lockoutSeconds} onUnlock={onUnlock} onUnreadable={onUnreadable} onForgotPin={openRecovery} />
-          )}
-          {!isRecovering && status === 'unreadable' && <UnreadablePin onRetry={onRetry} onResetPin={openRecovery} />}
-        </ScrollPane>
-        <View className="absolute top-4 left-4">
+      <ScrollPane className="justify-center p-4">
+        <View className="absolute top-4 left-4 z-10">
           <IconButton icon={isRecovering ? 'arrow-left' : 'close'} label={t(isRecovering ? 'common.back' : 'common.close')} onPress={goBack} hasBackground />
         </View>
-      </View>
+        {isRecovering && <PinRecoveryForm lockoutSeconds={lockoutSeconds} onRecover={onUnlock} />}
+        {!isRecovering && status === 'set' && (
+          <PinPrompt lockoutSeconds={lockoutSeconds} onUnlock={onUnlock} onUnreadable={onUnreadable} onForgotPin={openRecovery} />
+        )}
+        {!isRecovering && status === 'unreadable' && <UnreadablePin onRetry={onRetry} onResetPin={openRecovery} />}
+      </ScrollPane>
     </Screen>
   );
 }

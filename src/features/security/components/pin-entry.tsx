@@ -14,18 +14,18 @@ type PinEntryProps = {
   /** Replaces the dots and disables the keypad. */
   lockoutIndicator?: ReactNode;
   submitLabel: string;
-  /** The part of the safe area's height that the surrounding screen or sheet takes. */
-  reservedHeight: number;
+  /** The heights that the keypad cannot use: the surrounding screen's or sheet's, and that of `header`, the dots and `footer`. */
+  reservedHeights: { frame: number; content: number };
   /** Resolves with false to signal an error to the user. */
   onSubmit: (pin: string) => Promise<boolean>;
 };
 
 /** Collects a PIN on a keypad that fits the window in either orientation. */
-export function PinEntry({ header, footer, lockoutIndicator, submitLabel, reservedHeight, onSubmit }: PinEntryProps) {
+export function PinEntry({ header, footer, lockoutIndicator, submitLabel, reservedHeights, onSubmit }: PinEntryProps) {
   const { haptics } = useAppContext().platform;
   const { width, height } = useWindowDimensions();
   const insets = useSafeAreaInsets();
-  const layout = computeKeypadLayout({ width, height: height - insets.top - insets.bottom - reservedHeight });
+  const layout = computeKeypadLayout({ width, height: height - insets.top - insets.bottom - reservedHeights.frame }, reservedHeights.content);
   const [digits, setDigits] = useState('');
   const [errorCount, setErrorCount] = useState(0);
 

@@ -8,7 +8,7 @@ import { verifyPin } from '../pin';
 import { PinEntry } from './pin-entry';
 import { PinMessage } from './pin-message';
 
-const SCREEN_PADDING_HEIGHT = 48;
+const RESERVED_HEIGHTS = { frame: 48, content: 230 };
 
 function LockoutBar({ remainingSeconds }: { remainingSeconds: number }) {
   return (
@@ -63,7 +63,7 @@ export function PinPrompt({ lockoutSeconds, onUnlock, onUnreadable, onForgotPin 
       footer={<Button label={t('security.prompt.forgotPin')} variant="link" size="small" onPress={onForgotPin} />}
       lockoutIndicator={isLockedOut ? <LockoutBar remainingSeconds={lockoutSeconds} /> : undefined}
       submitLabel={t('security.prompt.unlock')}
-      reservedHeight={SCREEN_PADDING_HEIGHT}
+      reservedHeights={RESERVED_HEIGHTS}
       onSubmit={submitPin}
     />
   );

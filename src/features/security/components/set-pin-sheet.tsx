@@ -7,8 +7,7 @@ import { PIN_LENGTH, savePin } from '../pin';
 import { PinEntry } from './pin-entry';
 import { PinMessage } from './pin-message';
 
-/** The sheet's top margin, handle, title and bottom padding. */
-const SHEET_FRAME_HEIGHT = 124;
+const RESERVED_HEIGHTS = { frame: 124, content: 150 };
 
 /** Asks for a new PIN twice and saves it. */
 export function SetPinSheet({ onClose }: { onClose: () => void }) {
@@ -48,7 +47,7 @@ export function SetPinSheet({ onClose }: { onClose: () => void }) {
 
   return (
     <Sheet title={t(`security.editor.${mode}.title`)} onClose={onClose} hasDraft={firstPin !== null}>
-      <PinEntry header={header} submitLabel={t(`security.editor.${step}.submit`)} reservedHeight={SHEET_FRAME_HEIGHT} onSubmit={submitPin} />
+      <PinEntry header={header} submitLabel={t(`security.editor.${step}.submit`)} reservedHeights={RESERVED_HEIGHTS} onSubmit={submitPin} />
     </Sheet>
   );
 }

@@ -3,6 +3,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { showToast } from '@/components/ui';
+import { parseSecret } from '@/lib/indigo/parse-secret';
 import { useAppContext } from '@/stores/app-context';
 import { recoverAccess } from '../pin-recovery';
 
@@ -32,9 +33,9 @@ export function usePinRecovery(onRecover: () => void) {
   }
 
   function submitSecret(): void {
-    const secret = text.trim();
-    if (!/^[\x20-\x7E]+$/.test(secret))
-      setInputError(secret === '' ? 'empty' : 'invalidCharacters');
+    const secret = parseSecret(text);
+    if (secret === null)
+      setInputError(text.trim() === '' ? 'empty' : 'invalidCharacters');
     else if (!recovery.isPending)
       recovery.mutate(secret, { onSuccess: handleResult });
   }
