@@ -4,9 +4,10 @@ import { useAppContext } from '@/stores/app-context';
 /** Returns a formatter for the time of day that follows the device's 12 or 24 hour setting. */
 export function useFormatTime(): (time: Date | number) => string {
   const uses24HourFormat = useAppContext().platform.clock.uses24HourFormat();
+  // Hermes on Android prints the hour after midnight as 24 in every 24-hour cycle.
   return useCallback(time => new Date(time).toLocaleTimeString('en', {
     hour: uses24HourFormat ? '2-digit' : 'numeric',
     minute: '2-digit',
     hourCycle: uses24HourFormat ? 'h23' : 'h12',
-  }), [uses24HourFormat]);
+  }).replace(/^24:/, '00:'), [uses24HourFormat]);
 }

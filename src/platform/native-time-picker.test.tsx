@@ -19,15 +19,15 @@ function openPicker(onChange = jest.fn()) {
 }
 
 it('opens on the stored time', () => {
-  const { mode, value } = openPicker();
+  const { mode, timeZoneName, value } = openPicker();
 
-  expect([mode, value.getHours(), value.getMinutes()]).toEqual(['time', 2, 30]);
+  expect([mode, timeZoneName, value.getUTCHours(), value.getUTCMinutes()]).toEqual(['time', 'UTC', 2, 30]);
 });
 
 it('reports the chosen time as HH:mm', () => {
   const onChange = jest.fn();
 
-  openPicker(onChange).onValueChange({}, new Date(2024, 0, 10, 6, 5));
+  openPicker(onChange).onValueChange({}, new Date('2024-01-10T06:05:00Z'));
 
   expect(onChange).toHaveBeenCalledWith('06:05');
 });

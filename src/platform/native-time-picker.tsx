@@ -8,19 +8,19 @@ export function uses24HourFormat(): boolean {
   return getCalendars()[0].uses24hourClock ?? true;
 }
 
-/** The picker edits a date. A fixed day without a daylight-saving change makes every time of day selectable. */
+/** The picker edits a date. UTC avoids daylight-saving gaps, and the time zone that Hermes caches until a restart. */
 function convertToDate(time: string): Date {
-  const [hours, minutes] = time.split(':').map(Number);
-  return new Date(2024, 0, 10, hours, minutes);
+  return new Date(`2024-01-10T${time}:00Z`);
 }
 
 function convertToTime(date: Date): string {
-  return [date.getHours(), date.getMinutes()].map(part => String(part).padStart(2, '0')).join(':');
+  return [date.getUTCHours(), date.getUTCMinutes()].map(part => String(part).padStart(2, '0')).join(':');
 }
 
 export function NativeTimePicker({ accessibilityLabel, value, formattedValue, onChange }: TimePickerProps) {
   const pickerProps = {
     mode: 'time',
+    timeZoneName: 'UTC',
     value: convertToDate(value),
     onValueChange: (_event: unknown, date: Date) => onChange(convertToTime(date)),
   } as const;
