@@ -21,6 +21,11 @@ export class TestPage {
 
   constructor(public props: PlatformWebViewProps) {}
 
+  /** Returns the commands of one type that the page has received, oldest first. */
+  getCommands(type: PageCommand['type']): PageCommand[] {
+    return this.commands.filter(command => command.type === type);
+  }
+
   get url(): string | undefined {
     return this.props.source && 'uri' in this.props.source ? this.props.source.uri : undefined;
   }

@@ -1,2 +1,4 @@
 export { PageLayer } from './components/page-layer';
 export { createPagesController, type PagesController } from './pages-controller';
+export { PagesSection } from './settings/pages-section';
+export { usePagesSummary } from './settings/use-pages-summary';

@@ -1,6 +1,6 @@
 import type { PageViews } from '../views/page-views';
 import type { PageLoad, PageView } from '../views/reduce-page-views';
-import type { FailureReason, PageRequest } from './page-request';
+import type { LoadFailureReason, PageRequest } from './page-request';
 import type { ServerAccess } from '@/lib/indigo/server-access';
 import type { Size } from '@/lib/page-bridge/geometry';
 import type { Unsubscribe } from '@/lib/signal';
@@ -15,7 +15,7 @@ import { getRestoreRequest, planNextAttempt } from './page-request';
 const RETRY_DELAY_MS = 10_000;
 
 export type LoadFailure = {
-  reason: FailureReason | 'crashed';
+  reason: LoadFailureReason | 'crashed';
   /** Epoch milliseconds of the next attempt. Null while an attempt is in progress. */
   retryAt: number | null;
 };
@@ -32,7 +32,7 @@ export type PageLoader = {
   resumeLoading: () => void;
   resumeLoadingAfter: (delayMs: number, reason: LoadFailure['reason']) => void;
   completeLoad: (view: PageView, detectedSize: Size) => void;
-  failLoad: (reason: FailureReason) => void;
+  failLoad: (reason: LoadFailureReason) => void;
 };
 
 function createPageLoad({ stores, platform }: ControllerContext, access: ServerAccess, request: PageRequest): PageLoad {
@@ -62,8 +62,10 @@ export function createPageLoader(context: ControllerContext, pageViews: PageView
 
     pendingRequest ??= getRestoreRequest(pageViews.getVisibleView(), settings.getState(), runtime.getState());
     const request = pendingRequest;
-    if (!request)
-      return pageViews.dispatch({ type: 'removeByStatus', status: 'loading' });
+    if (!request) {
+      pageViews.dispatch({ type: 'removeByStatus', status: 'loading' });
+      return store.setState({ failure: null });
+    }
 
     pageViews.dispatch({ type: 'request', load: createPageLoad(context, access, request), isPushed: request.cause === 'push' });
     if (pageViews.getLoadingView())
@@ -78,7 +80,7 @@ export function createPageLoader(context: ControllerContext, pageViews: PageView
     store.setState({ failure: { reason, retryAt: Date.now() + delayMs } });
   }
 
-  function failLoad(reason: FailureReason): void {
+  function failLoad(reason: LoadFailureReason): void {
     if (!pendingRequest)
       return;
     const visibleView = pageViews.getVisibleView();

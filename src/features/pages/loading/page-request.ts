@@ -16,9 +16,9 @@ export type PageRequest = {
 };
 
 /** `unavailable` covers a network error, a timeout and every HTTP error without a reason of its own. */
-export type FailureReason = 'notFound' | 'serverError' | 'unavailable';
+export type LoadFailureReason = 'notFound' | 'serverError' | 'unavailable';
 
-export function getFailureReason(statusCode: number | undefined): FailureReason {
+export function classifyLoadFailure(statusCode: number | undefined): LoadFailureReason {
   if (statusCode === 404)
     return 'notFound';
   return statusCode === 500 ? 'serverError' : 'unavailable';
@@ -35,7 +35,7 @@ export function getRestoreRequest(visibleView: PageView | undefined, settings: S
 }
 
 type FailureContext = {
-  reason: FailureReason;
+  reason: LoadFailureReason;
   defaultPageId: number | null;
   hasVisiblePage: boolean;
   isConnected: boolean;

@@ -3,9 +3,9 @@ import type { PageView } from '../views/reduce-page-views';
 import type { Controller } from '@/stores/controller';
 import { getBackoffDelay, MAX_BACKOFF_DELAY_MS } from '@/lib/backoff';
 import { combineSubscriptions } from '@/lib/signal';
-import { getFailureReason } from './page-request';
+import { classifyLoadFailure } from './page-request';
 
-export const PING_INTERVAL_MS = 15_000;
+const PING_INTERVAL_MS = 15_000;
 /** A remount later than this after the previous one restarts the backoff. */
 const STABLE_PERIOD_MS = 4 * MAX_BACKOFF_DELAY_MS;
 
@@ -36,7 +36,7 @@ export function createViewRecovery({ stores, platform, pageViews, loader }: Page
 
   function discardView({ key, status }: PageView, statusCode?: number): void {
     if (status === 'loading')
-      loader.failLoad(getFailureReason(statusCode));
+      loader.failLoad(classifyLoadFailure(statusCode));
     else if (status === 'visible')
       remountViews();
     else

@@ -3,8 +3,8 @@ import type { Unsubscribe } from '@/lib/signal';
 import { combineSubscriptions } from '@/lib/signal';
 import { findViewByStatus } from '../views/reduce-page-views';
 
-export const STALL_TIMEOUT_MS = 5000;
-export const LOAD_TIMEOUT_MS = 15_000;
+const STALL_TIMEOUT_MS = 5000;
+const LOAD_TIMEOUT_MS = 15_000;
 
 /** Drops the retained views when a load stalls, since a host gets only six connections, and later fails the load. */
 export function watchLoadTimeout({ stores, pageViews, loader }: PagesContext): Unsubscribe {

@@ -8,9 +8,9 @@ import { combineSubscriptions } from '@/lib/signal';
 import { containsSecret } from '../contains-secret';
 import { deleteSnapshot, readSnapshotMetadata, writeSnapshot } from './snapshot-storage';
 
-export const SNAPSHOT_INTERVAL_MS = 600_000;
+const SNAPSHOT_INTERVAL_MS = 600_000;
 /** A page is captured only after it has been visible for this long, so that the capture does not slow a page change. */
-export const CAPTURE_DELAY_MS = 2000;
+const CAPTURE_DELAY_MS = 2000;
 const CHECK_INTERVAL_MS = 60_000;
 
 function validateHtml(html: string, secret: string): void {

@@ -5,6 +5,7 @@ import type { WebViewHandle } from '@/platform/platform-services';
 import type { Store } from '@/stores/persisted-store';
 import type { Settings } from '@/stores/settings-schema';
 import type { Stores } from '@/stores/stores';
+import { isReflectorHost } from '@/lib/indigo/split-address';
 import { createCommandScript } from '@/lib/page-bridge/page-injection';
 import { createMemoryStore } from '@/stores/persisted-store';
 import { getAllowlist } from '../page-policy';
@@ -24,8 +25,7 @@ export type PageViews = {
 
 function getRetentionPolicy(settings: Settings): RetentionPolicy {
   // The reflector throttles heavy use, and a retained page keeps polling.
-  const isReflector = /\.indigodomo\.net\.?$/.test(settings.server.host);
-  return { isEnabled: !isReflector, defaultPageId: settings.server.defaultPageId, allowlist: getAllowlist(settings) };
+  return { isEnabled: !isReflectorHost(settings.server.host), defaultPageId: settings.server.defaultPageId, allowlist: getAllowlist(settings) };
 }
 
 export function createPageViews({ settings }: Stores): PageViews {

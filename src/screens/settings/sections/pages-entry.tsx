@@ -1,3 +1,9 @@
 import type { SectionEntry } from '../section-entry';
+import { PagesSection, usePagesSummary } from '@/features/pages';
+import { useServices } from '../../services-context';
 
-export const pagesEntry: SectionEntry = { icon: 'view-dashboard-outline', tint: 'blue', useSummary: () => '', Content: () => null };
+function PagesContent() {
+  return <PagesSection controller={useServices().pages} />;
+}
+
+export const pagesEntry: SectionEntry = { icon: 'view-dashboard-outline', tint: 'blue', useSummary: usePagesSummary, Content: PagesContent };
