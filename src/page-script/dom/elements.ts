@@ -27,11 +27,3 @@ export function hasBackgroundImage(element: Element): boolean {
 export function hasBackgroundColor(element: Element): boolean {
   return getComputedStyle(element).backgroundColor !== 'rgba(0, 0, 0, 0)';
 }
-
-/** A null `value` removes the attribute. */
-export function setOptionalAttribute(element: Element, name: string, value: string | null): void {
-  if (value === null)
-    element.removeAttribute(name);
-  else
-    element.setAttribute(name, value);
-}

@@ -22,6 +22,12 @@ export function runAfterPageListeners(event: Event, listener: () => void): void 
     if (currentEvent === event && (event.cancelBubble || isEndOfPath))
       listener();
   };
+  const stopImmediatePropagation = event.stopImmediatePropagation.bind(event);
+  event.stopImmediatePropagation = () => {
+    stopImmediatePropagation();
+    // For a user's event, microtasks run when the current listener returns, and so before the default action.
+    queueMicrotask(listener);
+  };
   for (const isCapture of [true, false]) {
     path.forEach(target => addNativeListener.call(target, event.type, runIfLast, isCapture));
     setTimeout(() => path.forEach(target => target.removeEventListener(event.type, runIfLast, isCapture)));

@@ -8,6 +8,7 @@ function convertEventCoordinates(prototype: object, getTransform: () => PageTran
   for (const [name, axis] of Object.entries(COORDINATE_AXES).filter(([name]) => name in prototype)) {
     const getScreenValue = getNumberGetter(prototype, name);
     Object.defineProperty(prototype, name, {
+      configurable: true,
       get(this: object) {
         return toDesignPoint({ x: 0, y: 0, [axis]: getScreenValue(this) }, getTransform())[axis];
       },

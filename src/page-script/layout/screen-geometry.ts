@@ -8,10 +8,13 @@ const getClientY = getNumberGetter(MouseEvent.prototype, 'clientY');
 const getInnerWidth = getNumberGetter(window, 'innerWidth');
 const getInnerHeight = getNumberGetter(window, 'innerHeight');
 
-/** Returns a function that reads the property `name` as `owner` defines it now. */
+/** Returns a function that reads the property `name` as `owner` defines or inherits it now. */
 export function getNumberGetter(owner: object, name: string): (instance: object) => number {
   const descriptor = Object.getOwnPropertyDescriptor(owner, name);
-  return instance => descriptor?.get ? descriptor.get.call(instance) : descriptor?.value;
+  // WebKit defines `pageX` and `pageY` on UIEvent.
+  if (!descriptor)
+    return getNumberGetter(Object.getPrototypeOf(owner), name);
+  return instance => descriptor.get ? descriptor.get.call(instance) : descriptor.value;
 }
 
 export function getViewportSize(): Size {

@@ -1,4 +1,4 @@
-import { setOptionalAttribute } from '../dom/elements';
+import { isAttributeOverridden, overrideAttribute, restoreAttribute } from '../dom/attribute-override';
 import { isServerUrl, parseUrl } from '../urls';
 
 const ORIGIN_TOKEN = 'allow-same-origin';
@@ -15,6 +15,11 @@ function reloadFrame(frame: HTMLIFrameElement, changeFrame: () => void): void {
   frame.remove();
   changeFrame();
   parentNode?.insertBefore(frame, nextSibling);
+}
+
+/** A frame without a source must not be reloaded: that would erase what the page wrote into it. */
+function hasSource(frame: HTMLIFrameElement): boolean {
+  return !['', 'about:blank'].includes(frame.getAttribute('src') ?? '') || frame.srcdoc !== '';
 }
 
 /** With the server's origin, such a document could read the secret from its parent. Other server paths need the session. */
@@ -38,25 +43,18 @@ export function sandboxEmbeddedFrame(frame: HTMLIFrameElement): void {
     if (frame.referrerPolicy !== 'no-referrer')
       frame.removeAttribute('referrerpolicy');
   };
-  // Reloading a frame without a source would erase what the page wrote into it.
-  if (frame.getAttribute('src') || frame.srcdoc)
+  if (hasSource(frame))
     reloadFrame(frame, applySandbox);
   else
     applySandbox();
 }
 
-const originalSourceDocuments = new WeakMap<HTMLIFrameElement, string | null>();
-
 /** `srcdoc` takes precedence over `src`, so the page can keep setting `src` without starting a load. */
 export function setFrameSuspended(frame: HTMLIFrameElement, isSuspended: boolean): void {
-  if (isSuspended === originalSourceDocuments.has(frame))
+  if (isSuspended === isAttributeOverridden(frame, 'srcdoc'))
     return;
-  if (!isSuspended) {
-    reloadFrame(frame, () => setOptionalAttribute(frame, 'srcdoc', originalSourceDocuments.get(frame) ?? null));
-    originalSourceDocuments.delete(frame);
-  }
-  else if (frame.getAttribute('src') || frame.srcdoc) {
-    originalSourceDocuments.set(frame, frame.getAttribute('srcdoc'));
-    reloadFrame(frame, () => frame.setAttribute('srcdoc', ''));
-  }
+  if (!isSuspended)
+    reloadFrame(frame, () => restoreAttribute(frame, 'srcdoc'));
+  else if (hasSource(frame))
+    reloadFrame(frame, () => overrideAttribute(frame, 'srcdoc', ''));
 }

@@ -1,34 +1,33 @@
-import { setOptionalAttribute } from '../dom/elements';
+import { isAttributeOverridden, overrideAttribute, restoreAttribute } from '../dom/attribute-override';
 
-type PlayerState = { source: string | null; isUnloaded: boolean; shouldPlay: boolean };
-
-const suspendedPlayers = new WeakMap<HTMLMediaElement, PlayerState>();
+/** Maps each suspended player to whether it was playing. */
+const suspendedPlayers = new WeakMap<HTMLMediaElement, boolean>();
 
 function suspendPlayer(player: HTMLMediaElement): void {
-  // A paused player keeps its connection. One that a script feeds could not be loaded again, so it is only paused.
-  const isUnloaded = !player.srcObject && !player.src.startsWith('blob:');
-  suspendedPlayers.set(player, { source: player.getAttribute('src'), isUnloaded, shouldPlay: !player.paused });
+  suspendedPlayers.set(player, !player.paused);
   player.pause();
-  if (isUnloaded)
-    player.src = '';
+  // A paused player keeps its connection. One that a script feeds could not be loaded again, so it is only paused.
+  if (!player.srcObject && !player.src.startsWith('blob:'))
+    overrideAttribute(player, 'src', '');
 }
 
-function resumePlayer(player: HTMLMediaElement, { source, isUnloaded, shouldPlay }: PlayerState): void {
-  suspendedPlayers.delete(player);
-  if (isUnloaded && player.getAttribute('src') === '') {
-    setOptionalAttribute(player, 'src', source);
+function resumePlayer(player: HTMLMediaElement): void {
+  if (isAttributeOverridden(player, 'src')) {
+    restoreAttribute(player, 'src');
     player.load();
   }
-  if (shouldPlay)
+  if (suspendedPlayers.get(player))
     player.play().catch(() => {}); // A source that fails shows the player's own error state.
+  suspendedPlayers.delete(player);
 }
 
 export function setPlayerSuspended(player: HTMLMediaElement, isSuspended: boolean): void {
-  const state = suspendedPlayers.get(player);
-  if (isSuspended && !state)
+  if (isSuspended === suspendedPlayers.has(player))
+    return;
+  if (isSuspended)
     suspendPlayer(player);
-  else if (!isSuspended && state)
-    resumePlayer(player, state);
+  else
+    resumePlayer(player);
 }
 
 /** Ignores `play()` while `isBlocked` returns true. This also covers players that are not in the document. */
