@@ -17,6 +17,8 @@ const THEMES = ['light', 'dark'] as const;
 const OUTPUT_DIRECTORY = path.join(__dirname, '../../screenshots');
 const STABLE_FRAME_COUNT = 8;
 const MAX_FRAME_COUNT = 120;
+/** As on a device, the backlight is no part of a screenshot or of a contrast ratio. */
+const HIDE_BACKLIGHT_STYLE = '[data-testid="backlight-shade"] { display: none }';
 
 /** Returns the values that the comma-separated environment variable `variableName` lists, or by default all. */
 function selectValues<Value extends string>(values: readonly Value[], variableName: string): Value[] {
@@ -50,8 +52,7 @@ async function waitForStableDocument(page: Page): Promise<void> {
 
 /** Control pages are the owner's content, so iframes are not checked. */
 export async function findSeriousViolations(page: Page): Promise<string[]> {
-  // The simulated backlight would otherwise count against the contrast of all text.
-  const style = await page.addStyleTag({ content: '[data-testid="backlight-shade"] { display: none }' });
+  const style = await page.addStyleTag({ content: HIDE_BACKLIGHT_STYLE });
   const { violations } = await new AxeBuilder({ page }).setLegacyMode().options({ iframes: false, resultTypes: ['violations'] }).exclude('iframe').analyze();
   await style.evaluate(element => element.parentNode?.removeChild(element));
   return violations
@@ -65,7 +66,7 @@ export async function captureScreen(page: Page, name: string, screenSize: Screen
     const fileName = `${name}-${screenSize}-${theme}.png`;
     await page.emulateMedia({ colorScheme: theme });
     await waitForStableDocument(page);
-    await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, fileName), animations: 'disabled' });
+    await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, fileName), animations: 'disabled', style: HIDE_BACKLIGHT_STYLE });
     expect.soft(await findSeriousViolations(page), `Accessibility violations in ${fileName}`).toEqual([]);
   }
 }

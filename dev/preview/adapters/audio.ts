@@ -1,10 +1,10 @@
 import type { AudioPlayer, AudioStatus, DeviceServices, SoundSource } from '@/platform/platform-services';
 import { Asset } from 'expo-asset';
-import { fileSystem, readFile } from './file-system';
+import { fileSystem, isBundledAsset, readFile } from './file-system';
 import { recordDeviceEvent } from './simulated-device';
 
 function createSourceUrl(file: SoundSource['file']): string {
-  if (typeof file === 'number' || !file.startsWith('file:'))
+  if (typeof file === 'number' || isBundledAsset(file))
     return Asset.fromModule(file).uri;
   // A missing file becomes an empty one, which the audio element reports as a failure.
   return URL.createObjectURL(new Blob(fileSystem.getSize(file) === null ? [] : [readFile(file)]));

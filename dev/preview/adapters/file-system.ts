@@ -8,6 +8,7 @@ type StoredFile = { uri: string; bytes: FileBytes };
 
 /** Every file by URI. Part of `FileSystem` is synchronous, so IndexedDB only backs the documents directory. */
 const files = new Map<string, FileBytes>();
+const assetSizes = new Map<string, number | null>();
 
 const databasePromise = new Promise<IDBDatabase>((resolve, reject) => {
   const request = indexedDB.open('fileSystem');
@@ -47,9 +48,25 @@ export function writeCacheBytes(relativePath: string, bytes: FileBytes): string 
   return uri;
 }
 
+/** Metro's web build represents a bundled asset by its URL, which the app cannot tell from a file URI. */
+export function isBundledAsset(uri: string): boolean {
+  return !uri.startsWith('file:');
+}
+
+/** `getSize` is synchronous, so the request is too. It is sent once per asset. */
+function getAssetSize(url: string): number | null {
+  if (!assetSizes.has(url)) {
+    const request = new XMLHttpRequest();
+    request.open('HEAD', url, false);
+    request.send();
+    assetSizes.set(url, request.status === 200 ? Number(request.getResponseHeader('Content-Length')) : null);
+  }
+  return assetSizes.get(url) ?? null;
+}
+
 export const fileSystem: FileSystem = {
   getDocumentUri: relativePath => DOCUMENTS_URI + relativePath,
-  getSize: uri => files.get(uri)?.length ?? null,
+  getSize: uri => isBundledAsset(uri) ? getAssetSize(uri) : files.get(uri)?.length ?? null,
   copyFile: async (sourceUri, destinationUri) => {
     const bytes = readFile(sourceUri);
     if (destinationUri.startsWith(DOCUMENTS_URI))

@@ -2,6 +2,7 @@ import type { InstallRequest } from '../install-request';
 import type { DeviceModel } from './device-frame';
 import { mdiLock, mdiRefresh, mdiScreenRotation } from '@mdi/js';
 import { useRef, useState } from 'react';
+import { PAGE_IDS } from '../../mock-server/demo-ids';
 import { storeInstallRequest } from '../install-request';
 import { APP_PATH, DeviceFrame } from './device-frame';
 import { DeviceSection } from './device-section';
@@ -63,7 +64,7 @@ export function ControlPanel() {
       </main>
       <aside aria-label="Controls">
         {hasFailed && <p role="alert">The development server is not answering. Check the terminal, and run “npm run dev” again if it has stopped.</p>}
-        {status && <SetupSection status={status} onInstall={installApp} />}
+        {status && <SetupSection status={status} defaultPageId={model === 'phone' ? PAGE_IDS.phone : PAGE_IDS.hallway} onInstall={installApp} />}
         {status?.mock && <ServerSection mock={status.mock} sendCommand={sendCommand} />}
         <EventsSection events={device?.events ?? []} />
         <DeviceSection device={device} onRelaunch={relaunchApp} />

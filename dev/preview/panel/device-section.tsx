@@ -47,7 +47,7 @@ export function DeviceSection({ device, onRelaunch }: { device: Device | null; o
           <input id={condition} type="checkbox" checked={state[condition]} onChange={event => setConditions({ [condition]: event.target.checked })} />
         </div>
       ))}
-      <div className="buttons fill">
+      <div className="buttons">
         <button type="button" onClick={device.sendMemoryWarning}>Send memory warning</button>
         <button type="button" onClick={device.terminateWebViews}>Crash web views</button>
       </div>

@@ -47,7 +47,7 @@ footer { text-align: center; }
   top: 50%;
   left: 50%;
   background: #0c0c0e;
-  box-shadow: 0 0 0 2px #4a4a50, 0 30px 70px #0005;
+  box-shadow: 0 0 0 2px #4a4a50, 0 10px 28px #0003;
   translate: -50% -50%;
 }
 .device iframe { display: block; border: 0; background: #09090b; }
@@ -62,7 +62,7 @@ h2 { color: var(--muted); font-size: 12px; letter-spacing: 0.06em; text-transfor
 .row > label, .row > .label { flex: 1; font-weight: 500; }
 .row small { color: var(--muted); font-size: 12px; font-weight: 400; }
 .buttons { display: flex; flex-wrap: wrap; gap: 6px; }
-.buttons.fill > * { flex: 1 1 auto; }
+.buttons > * { flex: 1 1 auto; padding: 0 10px; }
 
 button, input[type='text'] { min-height: 36px; border: 0; border-radius: 10px; background: var(--control); color: inherit; font: inherit; }
 input[type='text'] { width: 140px; padding: 0 10px; }

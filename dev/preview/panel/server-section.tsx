@@ -11,7 +11,7 @@ const CHIME_SOUND_ID = 9;
 type Variable = { id: number; label: string; presets: Record<string, string | number> };
 
 const VARIABLES: Variable[] = [
-  { id: VARIABLE_IDS.page, label: 'Page', presets: { 'Hallway': PAGE_IDS.hallway, 'Living room': PAGE_IDS.livingRoom, 'Garage': PAGE_IDS.garage } },
+  { id: VARIABLE_IDS.page, label: 'Page', presets: { 'Hallway': PAGE_IDS.hallway, 'Living room': PAGE_IDS.livingRoom, 'Garage': PAGE_IDS.garage, 'Pocket': PAGE_IDS.phone } },
   { id: VARIABLE_IDS.brightness, label: 'Brightness', presets: { Night: 0.1, Evening: 0.4, Day: 1 } },
   { id: VARIABLE_IDS.sound, label: 'Sound', presets: { 'Chime': CHIME_SOUND_ID, 'Say “Door open”': 'SPEECH: Door open' } },
 ];
@@ -42,7 +42,7 @@ function VariableForm({ variable, value, onSet }: VariableFormProps) {
         <input id={inputId} type="text" placeholder="Empty" autoComplete="off" value={draft ?? value} onChange={event => setDraft(event.target.value)} />
         <button type="submit" aria-label={`Set ${variable.label.toLowerCase()}`}>Set</button>
       </div>
-      <div className="buttons fill">
+      <div className="buttons">
         {Object.entries(variable.presets).map(([label, preset]) => (
           <button key={label} type="button" aria-pressed={value === String(preset)} onClick={() => setValue(String(preset))}>{label}</button>
         ))}
@@ -61,7 +61,7 @@ export function ServerSection({ mock, sendCommand }: { mock: MockStatus; sendCom
 
   return (
     <Section title="Mock server" badge={<span role="status" className={mock.isRunning ? 'badge' : 'badge danger'}>{mock.isRunning ? 'Running' : 'Stopped'}</span>}>
-      <div className="buttons fill">
+      <div className="buttons">
         <button type="button" onClick={ringDoorbell}>
           <Icon path={mdiDoorbell} />
           Ring doorbell

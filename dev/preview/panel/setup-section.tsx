@@ -2,14 +2,13 @@ import type { ServerStatus } from '../control-protocol';
 import type { InstallRequest } from '../install-request';
 import { mdiPlay } from '@mdi/js';
 import { Fragment } from 'react';
-import { PAGE_IDS } from '../../mock-server/demo-ids';
 import { TEST_SECRET } from '../../mock-server/test-login';
 import { Icon, Section } from './panel-parts';
 
-type SetupSectionProps = { status: ServerStatus; onInstall: (request: InstallRequest) => void };
+type SetupSectionProps = { status: ServerStatus; defaultPageId: number; onInstall: (request: InstallRequest) => void };
 
-export function SetupSection({ status: { mock, proxyPort, upstreamHost }, onInstall }: SetupSectionProps) {
-  const loginFields = { Host: 'localhost', Port: proxyPort, ...mock && { 'API key': TEST_SECRET, 'Default page ID': PAGE_IDS.hallway } };
+export function SetupSection({ status: { mock, proxyPort, upstreamHost }, defaultPageId, onInstall }: SetupSectionProps) {
+  const loginFields = { Host: 'localhost', Port: proxyPort, ...mock && { 'API key': TEST_SECRET, 'Default page ID': defaultPageId } };
 
   return (
     <Section title={mock ? 'Test login' : 'Your server'}>
@@ -22,9 +21,9 @@ export function SetupSection({ status: { mock, proxyPort, upstreamHost }, onInst
           </Fragment>
         ))}
       </dl>
-      <div className="buttons fill">
+      <div className="buttons">
         {mock && (
-          <button type="button" className="primary" onClick={() => onInstall({ demoSetup: { port: proxyPort } })}>
+          <button type="button" className="primary" onClick={() => onInstall({ demoSetup: { port: proxyPort, settings: { server: { defaultPageId } } } })}>
             <Icon path={mdiPlay} />
             Load demo setup
           </button>

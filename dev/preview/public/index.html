@@ -20,7 +20,7 @@
       <div id="startup" role="status">
         <strong>Starting Sconce</strong>
         <progress aria-label="Starting Sconce"></progress>
-        <span id="startup-detail">The first start builds the app, which can take a minute or two.</span>
+        <span>The first start builds the app, which can take a minute or two.</span>
       </div>
     </div>
     <script>

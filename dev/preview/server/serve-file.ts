@@ -1,5 +1,5 @@
-import type { Buffer } from 'node:buffer';
 import type { ServerResponse } from 'node:http';
+import { Buffer } from 'node:buffer';
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 
@@ -15,6 +15,7 @@ const CONTENT_TYPES: Record<string, string> = {
 
 export function sendContent(response: ServerResponse, extension: string, content: string | Buffer): void {
   response.setHeader('Content-Type', CONTENT_TYPES[extension] ?? 'application/octet-stream');
+  response.setHeader('Content-Length', Buffer.byteLength(content));
   response.end(content);
 }
 
