@@ -1,4 +1,5 @@
 import type { TestSetup } from './test-context';
+import type { VariableRole } from '@/features/variables/variable-roles';
 import type { ControllerContext } from '@/stores/controller';
 import { createConnectionController } from '@/features/connection/connection-controller';
 import { createVariablesController } from '@/features/variables/variables-controller';
@@ -9,8 +10,6 @@ import { createStores } from '@/stores/stores';
 import { FAKE_VARIABLE_IDS, FakeIndigo } from '../fakes/fake-indigo';
 import { createTestContext } from './test-context';
 
-type RoleName = keyof typeof FAKE_VARIABLE_IDS;
-
 export const INPUT_BINDINGS = { pageVarId: FAKE_VARIABLE_IDS.page, brightnessVarId: FAKE_VARIABLE_IDS.brightness, soundVarId: FAKE_VARIABLE_IDS.sound };
 export const STATUS_BINDINGS = { batteryVarId: FAKE_VARIABLE_IDS.battery, currentPageVarId: FAKE_VARIABLE_IDS.currentPage };
 const LAST_KNOWN_SOUND_ID = 12;
@@ -19,10 +18,10 @@ export async function settleMessages(): Promise<void> {
   await jest.advanceTimersByTimeAsync(0);
 }
 
-export function createServerWithValues(values: Partial<Record<RoleName, string>>): FakeIndigo {
+export function createServerWithValues(values: Partial<Record<VariableRole, string>>): FakeIndigo {
   const server = new FakeIndigo();
   for (const [role, value] of Object.entries(values))
-    server.pushVariable({ variableId: FAKE_VARIABLE_IDS[role as RoleName], value });
+    server.pushVariable({ variableId: FAKE_VARIABLE_IDS[role as VariableRole], value });
   return server;
 }
 
@@ -46,9 +45,9 @@ async function startControllers(context: ControllerContext, server: FakeIndigo) 
     server,
     controller,
     stop,
-    getServerValue: (role: RoleName) => server.variables.get(FAKE_VARIABLE_IDS[role])?.value,
+    getServerValue: (role: VariableRole) => server.variables.get(FAKE_VARIABLE_IDS[role])?.value,
     getVariableEvents: () => stores.eventLog.getState().events.filter(event => event.variableId !== undefined),
-    pushValue: async (role: RoleName, value: string) => {
+    pushValue: async (role: VariableRole, value: string) => {
       server.pushVariable({ variableId: FAKE_VARIABLE_IDS[role], value });
       await settleMessages();
     },

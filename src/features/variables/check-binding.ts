@@ -4,7 +4,7 @@ import type { Settings } from '@/stores/settings-schema';
 import { isEmptyValue } from './parse-values';
 import { findRole, isClearedAfterUse, isStatusRole } from './variable-roles';
 
-export type BindingCheck
+type BindingCheck
   = | { result: 'accepted' }
     | { result: 'otherRole'; role: VariableRole }
     | { result: 'readOnly' }

@@ -19,7 +19,7 @@ type Reading = { variableId: number; value: string; isLive: boolean };
 /** Acts on a reading, and returns the event to log if its value is new. */
 type RoleHandler = (reading: Reading & { isChanged: boolean }) => EventCode | null;
 
-export type InputHandlers = {
+type InputHandlers = {
   handleReading: (role: InputRole, reading: Reading) => void;
   handlePushedPageLeft: (pageId: number) => void;
   /** Discards what came from the variable that `role` was bound to. */

@@ -9,7 +9,7 @@ export const MAX_VALUE_LENGTH = 10_000;
 const BRIGHTNESS_PATTERN = /^([+-]?(?:\d+(?:[.,]\d*)?|[.,]\d+))\s*(%?)$/;
 const SPEECH_PREFIX_PATTERN = /^\s*speech\s*:/i;
 
-export type SoundCommand = { type: 'sound'; soundId: number } | { type: 'speech'; text: string };
+type SoundCommand = { type: 'sound'; soundId: number } | { type: 'speech'; text: string };
 
 export function isEmptyValue(value: string): boolean {
   return value.trim() === '';

@@ -8,7 +8,7 @@ import { findRole, getVariableId } from './variable-roles';
 /** Android reports battery changes only at its low and okay thresholds. */
 const BATTERY_POLL_INTERVAL_MS = 60_000;
 
-export type StatusWriter = Controller & {
+type StatusWriter = Controller & {
   /** Writes the current value even if it was sent before. */
   resendStatus: (role: StatusRole) => void;
 };

@@ -4,7 +4,7 @@ import type { Stores } from '@/stores/stores';
 /** The roles of the variables that the server sets and the app follows. */
 export const INPUT_ROLES = ['page', 'brightness', 'sound'] as const;
 /** The roles of the variables that the app writes. */
-export const STATUS_ROLES = ['battery', 'currentPage'] as const;
+const STATUS_ROLES = ['battery', 'currentPage'] as const;
 export const VARIABLE_ROLES = [...INPUT_ROLES, ...STATUS_ROLES];
 
 export type InputRole = (typeof INPUT_ROLES)[number];

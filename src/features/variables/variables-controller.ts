@@ -14,7 +14,7 @@ import { createServerVariables } from './server-variables';
 import { createStatusWriter } from './status-writer';
 import { findRole, getBoundVariableIds, getVariableId, INPUT_ROLES, isStatusRole } from './variable-roles';
 
-export type VariableDependencies = InputActions & {
+type VariableDependencies = InputActions & {
   variableFeed: VariableFeed;
   onPushedPageLeft: (listener: (pageId: number) => void) => Unsubscribe;
 };
