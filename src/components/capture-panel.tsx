@@ -36,7 +36,7 @@ export function CapturePanel({ title, status, isError = false, confirmLabel, isC
               <Text aria-live="polite" variant="help" tone={isError ? 'danger' : 'muted'} className="tabular-nums">{status}</Text>
             </View>
             <IconButton
-              icon={isAtTop ? 'dock-bottom' : 'dock-top'}
+              icon={isAtTop ? 'chevron-double-down' : 'chevron-double-up'}
               label={t(isAtTop ? 'display.capture.moveToBottom' : 'display.capture.moveToTop')}
               onPress={() => setIsAtTop(!isAtTop)}
             />

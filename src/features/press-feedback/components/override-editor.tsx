@@ -5,7 +5,7 @@ import { useForm, useStore } from '@tanstack/react-form';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button, ConfirmSheet, Group, Sheet } from '@/components/ui';
+import { Button, ConfirmSheet, Group, Sheet, showToast } from '@/components/ui';
 import { useAppContext, useSettings } from '@/stores/app-context';
 import { useGetElementName } from '../hooks/use-get-element-name';
 import { createElementIdSchema, saveOverride } from '../overrides';
@@ -38,6 +38,8 @@ export function OverrideEditor({ override, bridge, soundChoices, onClose }: Over
   const form = useForm({
     defaultValues: override ?? { elementId: '', animation: defaultAnimation, soundId: defaultSoundId },
     onSubmit: ({ value }) => storeAndClose(saveOverride(overrides, { ...value, elementId: elementIdSchema.parse(value.elementId) }, override?.elementId)),
+    // On a small screen, the field and its error can be scrolled out of view.
+    onSubmitInvalid: () => showToast(t('pressFeedback.editor.notSaved'), 'error'),
   });
   const hasChanges = useStore(form.store, state => !state.isDefaultValue);
 

@@ -1,7 +1,7 @@
 import type { SoundChoices } from '../sound-choices';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { Button, Group, IconButton, PressableRow, Sheet, Text } from '@/components/ui';
 import { getSoundName } from '../sound-choices';
 
@@ -30,20 +30,22 @@ function SoundSheet({ title, soundChoices, soundId, onChange, onClose }: SoundRo
   }
 
   return (
-    <Sheet title={title} onClose={onClose}>
+    <Sheet title={title} isFullHeight onClose={onClose}>
       <Text variant="help" tone="muted" className="px-1">{t('pressFeedback.sound.pickerHelp')}</Text>
-      <Group>
-        <PressableRow title={t('pressFeedback.sound.none')} {...getSelectionProps(null)} />
-        {sounds.map(({ id, name, file }) => (
-          <PressableRow
-            key={id}
-            title={name}
-            description={t(file === null ? 'pressFeedback.sound.fileMissing' : 'pressFeedback.sound.id', { id })}
-            descriptionTone={file === null ? 'warning' : 'muted'}
-            {...getSelectionProps(id)}
-          />
-        ))}
-      </Group>
+      <ScrollView className="flex-1 rounded-2xl">
+        <Group>
+          <PressableRow title={t('pressFeedback.sound.none')} {...getSelectionProps(null)} />
+          {sounds.map(({ id, name, file }) => (
+            <PressableRow
+              key={id}
+              title={name}
+              description={t(file === null ? 'pressFeedback.sound.fileMissing' : 'pressFeedback.sound.id', { id })}
+              descriptionTone={file === null ? 'warning' : 'muted'}
+              {...getSelectionProps(id)}
+            />
+          ))}
+        </Group>
+      </ScrollView>
       <Button label={t('common.done')} onPress={onClose} />
     </Sheet>
   );
