@@ -63,6 +63,18 @@ test('a file that the browser cannot decode is named and takes no ID', async ({ 
   await expect(page.getByRole('button', { name: 'Play Bell' })).toContainText('ID 100');
 });
 
+test('the ID of a deleted sound is not used again', async ({ app, page }) => {
+  await app.openKiosk();
+  await app.openSettings('Sounds');
+  await pickSoundFiles(page, { 'Bell.mp3': readMp3Fixture('success') });
+  await page.getByRole('button', { name: 'Delete Bell' }).click();
+  await page.getByRole('button', { name: 'Delete sound' }).click();
+
+  await pickSoundFiles(page, { 'Gate.mp3': readMp3Fixture('chime') });
+
+  await expect(page.getByRole('button', { name: 'Play Gate' })).toContainText('ID 101');
+});
+
 test('the sound variable plays a built-in sound', async ({ app, page, mock }) => {
   await app.openKiosk();
   // A browser plays audio only after a gesture.

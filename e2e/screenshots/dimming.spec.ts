@@ -19,8 +19,11 @@ describeScreenSizes(() => {
     await captureScreen('settings-dimming-server');
 
     await page.getByLabel('End time').fill('22:00');
-    await page.getByText('Applies while').scrollIntoViewIfNeeded();
+    await page.getByText('Start and end cannot be the same').scrollIntoViewIfNeeded();
     await captureScreen('settings-dimming-equal-times');
+
+    await page.getByText('Applies while').scrollIntoViewIfNeeded();
+    await captureScreen('settings-dimming-waking');
   });
 
   test('dimming at night with a 12-hour clock', async ({ app, page, captureScreen }) => {

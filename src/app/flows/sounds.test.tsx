@@ -84,6 +84,15 @@ describe('preview', () => {
     expect(panel.getPlayingSources()).toEqual([]);
   });
 
+  it('says when a sound cannot be played', async () => {
+    const panel = await renderSoundsSection();
+    await pressButton('Play Doorbell');
+
+    await runAndSettle(() => [...panel.audio.players].find(player => player.isPlaying)?.emitStatus({ type: 'failed', message: 'Decoder lost' }));
+
+    expect(screen.getByText(/The sound could not be played/)).toBeOnTheScreen();
+  });
+
   it('stops when the section closes', async () => {
     const panel = await renderSoundsSection();
     await pressButton('Play Doorbell');

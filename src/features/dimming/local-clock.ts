@@ -15,12 +15,6 @@ export type LocalClock = {
   findInstant: (wallTime: number) => number;
 };
 
-/** Converts "HH:mm" to milliseconds since midnight. */
-export function parseTimeOfDay(timeOfDay: string): number {
-  const [hours = 0, minutes = 0] = timeOfDay.split(':').map(Number);
-  return (hours * 60 + minutes) * MINUTE_MS;
-}
-
 /** Parses an en-US date and time. Hermes delegates to the system, which may write midnight as 24 or apply the user's 12-hour setting. */
 export function parseWallTime(text: string): number {
   const [month = 1, day = 1, year = 1970, hours = 0, minutes = 0] = (text.match(/\d+/g) ?? []).map(Number);

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
+import { useFormatTimeOfDay } from '@/components/use-format-time';
 import { formatPercent } from '@/lib/format-percent';
 import { useSettings } from '@/stores/app-context';
-import { useFormatTimeOfDay } from './use-format-time-of-day';
 
 export function useDimmingSummary(): string {
   const { t } = useTranslation();

@@ -3,8 +3,14 @@ import { createMemoryStore } from '@/stores/persisted-store';
 /** Covers loading and engine start-up before a playback's expected duration counts. */
 const END_TIMEOUT_MARGIN_MS = 3000;
 
-export type Playback = {
+export type PlaybackOptions = {
   purpose: 'press' | 'announcement' | 'preview';
+  volume: number;
+  /** Called after a failure has been logged. */
+  onError?: () => void;
+};
+
+export type Playback = PlaybackOptions & {
   /** Null for speech. */
   soundId: number | null;
   expectedDurationMs: number;

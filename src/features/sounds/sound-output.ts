@@ -1,4 +1,4 @@
-import type { Playback, PlaybackChannel } from './playback-channel';
+import type { PlaybackChannel, PlaybackOptions } from './playback-channel';
 import type { SoundAsset } from './sound-library';
 import type { AudioStatus } from '@/platform/platform-services';
 import type { ControllerContext } from '@/stores/controller';
@@ -29,8 +29,11 @@ export function createSoundOutput({ stores, platform }: ControllerContext, chann
 
   /** A failed player stays unusable, so the next request gets a new one. */
   function handleFailure(soundId: number, error: unknown): void {
+    const playback = channel.getPlayback();
     logFailure(error);
     discardPlayer(soundId);
+    if (playback?.soundId === soundId)
+      playback.onError?.();
   }
 
   function handleStatus(soundId: number, status: AudioStatus): void {
@@ -40,14 +43,14 @@ export function createSoundOutput({ stores, platform }: ControllerContext, chann
       handleFailure(soundId, status.message);
   }
 
-  async function playSound(soundId: number, purpose: Playback['purpose'], volume: number): Promise<void> {
+  async function playSound(soundId: number, options: PlaybackOptions): Promise<void> {
     try {
       const sound = findSound(soundId);
       if (!sound || !hasFile(sound, platform.fileSystem))
         return stores.logEvent({ code: 'soundMissing', value: String(soundId) });
       void initialize();
-      channel.beginPlayback({ purpose, soundId, expectedDurationMs: sound.durationMs, stop: () => pool.stopPlayer(soundId) });
-      await pool.acquirePlayer({ id: soundId, file: sound.file }).play(volume);
+      channel.beginPlayback({ ...options, soundId, expectedDurationMs: sound.durationMs, stop: () => pool.stopPlayer(soundId) });
+      await pool.acquirePlayer({ id: soundId, file: sound.file }).play(options.volume);
     }
     catch (error) {
       handleFailure(soundId, error);

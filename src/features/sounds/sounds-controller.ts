@@ -1,4 +1,4 @@
-import type { PlaybackChannel } from './playback-channel';
+import type { PlaybackChannel, PlaybackOptions } from './playback-channel';
 import type { Controller, ControllerContext } from '@/stores/controller';
 import { combineSubscriptions } from '@/lib/signal';
 import { createPlaybackChannel } from './playback-channel';
@@ -14,7 +14,7 @@ export type SoundsController = Controller & {
   speakText: (text: string) => void;
   /** Does nothing during an announcement. */
   playPressSound: (soundId: number) => void;
-  previewSound: (soundId: number) => void;
+  previewSound: (soundId: number, onError?: () => void) => void;
   previewSpeech: (text: string, onError: () => void) => void;
   stopPreview: () => void;
   /** Deletes the files of imported sounds, for a reset. */
@@ -28,17 +28,22 @@ export function createSoundsController(context: ControllerContext): SoundsContro
   const speechOutput = createSpeechOutput(context, channel);
   const getSoundSettings = () => settings.getState().sounds;
 
+  function createOptions(purpose: PlaybackOptions['purpose'], onError?: () => void): PlaybackOptions {
+    const { pressVolume, announcementVolume } = getSoundSettings();
+    return { purpose, volume: purpose === 'press' ? pressVolume : announcementVolume, onError };
+  }
+
   return {
     playbackStore: channel.store,
     hasSound: soundOutput.hasSound,
-    playAnnouncement: soundId => void soundOutput.playSound(soundId, 'announcement', getSoundSettings().announcementVolume),
-    speakText: text => void speechOutput.speakText(text, 'announcement'),
+    playAnnouncement: soundId => void soundOutput.playSound(soundId, createOptions('announcement')),
+    speakText: text => void speechOutput.speakText(text, createOptions('announcement')),
     playPressSound: (soundId) => {
       if (channel.getPlayback()?.purpose !== 'announcement')
-        void soundOutput.playSound(soundId, 'press', getSoundSettings().pressVolume);
+        void soundOutput.playSound(soundId, createOptions('press'));
     },
-    previewSound: soundId => void soundOutput.playSound(soundId, 'preview', getSoundSettings().announcementVolume),
-    previewSpeech: (text, onError) => void speechOutput.speakText(text, 'preview', onError),
+    previewSound: (soundId, onError) => void soundOutput.playSound(soundId, createOptions('preview', onError)),
+    previewSpeech: (text, onError) => void speechOutput.speakText(text, createOptions('preview', onError)),
     stopPreview: () => {
       if (channel.getPlayback()?.purpose === 'preview')
         channel.stopPlayback();

@@ -1,4 +1,4 @@
-import type { Playback, PlaybackChannel } from './playback-channel';
+import type { Playback, PlaybackChannel, PlaybackOptions } from './playback-channel';
 import type { ControllerContext } from '@/stores/controller';
 import { getErrorMessage } from '@/lib/get-error-message';
 import { createInitializer } from './create-initializer';
@@ -11,14 +11,13 @@ export function createSpeechOutput({ stores, platform }: ControllerContext, chan
   const initialize = createInitializer(() => platform.speech.initialize(), logFailure);
   const stopSpeech = () => platform.speech.stop().catch(logFailure);
 
-  /** `onError` is called after a failure has been logged. */
-  async function speakText(text: string, purpose: Playback['purpose'], onError?: () => void): Promise<void> {
-    const playback: Playback = { purpose, soundId: null, expectedDurationMs: text.length * MAX_MS_PER_CHARACTER, stop: stopSpeech };
+  async function speakText(text: string, options: PlaybackOptions): Promise<void> {
+    const playback: Playback = { ...options, soundId: null, expectedDurationMs: text.length * MAX_MS_PER_CHARACTER, stop: stopSpeech };
 
     function handleFailure(error: unknown): void {
       logFailure(error);
       channel.endPlayback(playback);
-      onError?.();
+      options.onError?.();
     }
 
     channel.beginPlayback(playback);
@@ -28,8 +27,7 @@ export function createSpeechOutput({ stores, platform }: ControllerContext, chan
     if (channel.getPlayback() !== playback)
       return;
     try {
-      const volume = stores.settings.getState().sounds.announcementVolume;
-      platform.speech.speak({ text, volume, onEnd: () => channel.endPlayback(playback), onError: handleFailure });
+      platform.speech.speak({ text, volume: options.volume, onEnd: () => channel.endPlayback(playback), onError: handleFailure });
     }
     catch (error) {
       handleFailure(error);

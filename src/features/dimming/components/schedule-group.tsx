@@ -2,8 +2,8 @@ import type { DimmingController } from '../dimming-controller';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Group, Row, SwitchRow } from '@/components/ui';
+import { useFormatTimeOfDay } from '@/components/use-format-time';
 import { useAppContext, useSettings } from '@/stores/app-context';
-import { useFormatTimeOfDay } from '../use-format-time-of-day';
 import { LevelRow } from './level-row';
 
 const TIME_FIELDS = ['startTime', 'endTime'] as const;

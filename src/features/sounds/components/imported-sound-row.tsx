@@ -35,7 +35,7 @@ export function ImportedSoundRow({ controller, sound, isImporting, onChooseFile 
     <View className="flex-row items-start py-2 pl-4">
       <View className="py-1"><IconTile name="file-alert-outline" tint="amber" /></View>
       <View className="flex-1 flex-row flex-wrap items-center gap-x-3 gap-y-2 pl-3">
-        <View className="min-h-11 grow basis-40 justify-center">
+        <View className="min-h-11 shrink grow basis-40 justify-center">
           <Text variant="row">{name}</Text>
           <Text variant="help" tone="warning">{t('sounds.row.missingDetails', { id })}</Text>
         </View>

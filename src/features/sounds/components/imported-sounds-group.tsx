@@ -14,8 +14,11 @@ export function ImportedSoundsGroup({ controller, sounds }: { controller: Sounds
   const context = useAppContext();
   const { mutate: startImport, reset: dismissResult, data: result, isPending, isError } = useMutation({
     mutationFn: (soundId: number | undefined) => importSounds(context, soundId),
-    onSuccess: ({ importedCount }) => {
-      if (importedCount > 0)
+    onSuccess: ({ importedCount, failures }) => {
+      // The notice with the causes may be below the visible part of a long list.
+      if (failures.length > 0)
+        showToast(t('sounds.importFailure.toast'), 'error');
+      else if (importedCount > 0)
         showToast(t('sounds.imported.success', { count: importedCount }));
     },
     onError: error => context.stores.logEvent({ code: 'deviceCallFailed', value: getErrorMessage(error) }),

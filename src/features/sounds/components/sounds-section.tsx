@@ -18,10 +18,10 @@ export function SoundsSection({ controller }: { controller: SoundsController }) 
     <>
       <VolumeGroup controller={controller} />
       <ImportedSoundsGroup controller={controller} sounds={sounds.filter(sound => !sound.builtIn)} />
-      <SpeechGroup controller={controller} />
       <Group label={t('sounds.builtIn.label')} footer={t('sounds.builtIn.footer')} hasIconInset>
         {sounds.filter(sound => sound.builtIn).map(sound => <SoundRow key={sound.id} controller={controller} sound={sound} />)}
       </Group>
+      <SpeechGroup controller={controller} />
     </>
   );
 }
