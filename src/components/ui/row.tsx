@@ -4,7 +4,7 @@ import { Pressable, View } from 'react-native';
 import { Icon } from './icon';
 import { Text } from './text';
 
-export const ROW_CLASS_NAME = 'min-h-15 flex-row items-center gap-3 px-4 py-2';
+export const ROW_CLASS_NAME = 'min-h-15 flex-row items-center gap-3 px-4 py-2.5';
 
 export type RowLabelProps = {
   title: string;

@@ -1,0 +1,32 @@
+import type { SoundName } from '../hooks/use-change-vocabulary';
+import { useTranslation } from 'react-i18next';
+import { Group, IconTile, PressableRow, showToast } from '@/components/ui';
+import { useAppContext } from '@/stores/app-context';
+import { exportBackup } from '../export-backup';
+import { BackupImport } from './backup-import';
+
+export function BackupGroup({ soundNames }: { soundNames: SoundName[] }) {
+  const { t } = useTranslation();
+  const context = useAppContext();
+
+  return (
+    <Group label={t('backup.title')} footer={t('backup.footer')} hasIconInset>
+      <PressableRow
+        leading={<IconTile name="tray-arrow-up" tint="blue" />}
+        title={t('backup.export.title')}
+        description={t('backup.export.description')}
+        onPress={() => exportBackup(context).catch(() => showToast(t('backup.export.failed'), 'error'))}
+      />
+      <BackupImport soundNames={soundNames}>
+        {chooseFile => (
+          <PressableRow
+            leading={<IconTile name="tray-arrow-down" tint="green" />}
+            title={t('backup.import.title')}
+            description={t('backup.import.description')}
+            onPress={chooseFile}
+          />
+        )}
+      </BackupImport>
+    </Group>
+  );
+}

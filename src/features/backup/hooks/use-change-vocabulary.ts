@@ -1,0 +1,22 @@
+import type { Backup } from '../backup-schema';
+import type { ChangeVocabulary } from '../describe-changes';
+import { useTranslation } from 'react-i18next';
+import { useFormatTimeOfDay } from '@/components/use-format-time';
+import { useGetPageName } from '@/components/use-get-page-name';
+import { useRuntime } from '@/stores/app-context';
+
+export type SoundName = { id: number; name: string };
+
+/** Names come from the backup first, since this device may not know its server yet. */
+export function useChangeVocabulary(backup: Backup, soundNames: SoundName[]): ChangeVocabulary {
+  const { t } = useTranslation();
+  const getKnownPageName = useGetPageName();
+  const variableNames = useRuntime(runtime => runtime.variableNames);
+  return {
+    t,
+    formatTimeOfDay: useFormatTimeOfDay(),
+    getPageName: id => backup.pageNames[id] ?? getKnownPageName(id),
+    getVariableName: id => backup.variableNames[id] ?? variableNames[id] ?? t('common.variableById', { id }),
+    getSoundName: (id, settings) => [...settings.sounds.imported, ...soundNames].find(sound => sound.id === id)?.name ?? String(id),
+  };
+}

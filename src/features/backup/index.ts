@@ -1,0 +1,2 @@
+export { BackupGroup } from './components/backup-group';
+export { RestoreButton } from './components/restore-button';

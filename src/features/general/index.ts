@@ -1,0 +1,1 @@
+export { GeneralSection } from './components/general-section';
