@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 import type { PreviewApp } from '../support/preview-app';
 import { describeScreenSizes, expect, test } from '../support';
 import { enterPin, setPin } from '../support/enter-pin';
+import { submitConnectionTest } from '../support/submit-connection-test';
 
 const PIN = '2580';
 
@@ -50,6 +51,14 @@ describeScreenSizes((screenSize) => {
     await app.openSettings('Security');
     await page.getByRole('button', { name: 'Choose home app' }).scrollIntoViewIfNeeded();
     await captureScreen('security-android');
+  });
+
+  test('PIN in Setup', async ({ app, page, servers, captureScreen }) => {
+    await app.openFirstRun();
+    await submitConnectionTest(page, { port: servers.proxyPort });
+    await setPin(page, PIN);
+    await expect(page.getByText('PIN set')).toBeHidden();
+    await captureScreen('setup-pin-set');
   });
 
   test('PIN prompt', async ({ app, page, captureScreen }) => {

@@ -233,6 +233,20 @@ describe('"Forgot PIN?"', () => {
     expect(app.readStores().runtime.getState().failedAttempts).toBe(0);
   });
 
+  it('opens Settings when the PIN is cleared after the form was left', async () => {
+    const { device } = await openRecovery();
+    jest.spyOn(device.services.secureStorage, 'deleteItem').mockImplementation(async (key) => {
+      await new Promise(resolve => setTimeout(resolve, 1000));
+      device.state.secureValues.delete(key);
+    });
+    await submitSecret(FAKE_SERVER.secret);
+    await pressButton('Back');
+
+    await advanceTime(1000);
+
+    expect(querySettings()).toBeOnTheScreen();
+  });
+
   it('cannot be submitted during the lockout', async () => {
     await openPrompt();
     await enterWrongPin(5);

@@ -158,7 +158,7 @@ describe('clearPin', () => {
 
   it.each([
     ['rejects', () => Promise.reject(STORAGE_ERROR)],
-    ['resolves without deleting', () => Promise.resolve()],
+    ['resolves without deleting', () => Promise.resolve(undefined)],
   ])('keeps the PIN on when deleteItem %s', async (_name, deleteItem) => {
     const context = await createContextWithPin();
     jest.spyOn(context.platform.secureStorage, 'deleteItem').mockImplementation(deleteItem);

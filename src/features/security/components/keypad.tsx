@@ -10,7 +10,7 @@ const DIGIT_ROWS = [['1', '2', '3'], ['4', '5', '6'], ['7', '8', '9']];
 const keyStyles = tv({
   base: 'items-center justify-center rounded-full',
   variants: {
-    variant: { filled: 'bg-card active:bg-track', plain: 'active:bg-control', accent: 'bg-accent active:opacity-70' },
+    variant: { filled: 'border border-border bg-card active:bg-track', plain: 'active:bg-control', accent: 'bg-accent active:opacity-70' },
     isDisabled: { true: 'opacity-40' },
   },
 });

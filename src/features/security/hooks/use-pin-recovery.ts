@@ -2,6 +2,7 @@ import type { RecoveryResult } from '../pin-recovery';
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 import { showToast } from '@/components/ui';
 import { parseSecret } from '@/lib/indigo/parse-secret';
 import { useAppContext } from '@/stores/app-context';
@@ -13,7 +14,7 @@ export function usePinRecovery(onRecover: () => void) {
   const context = useAppContext();
   const [text, setText] = useState('');
   const [inputError, setInputError] = useState<'empty' | 'invalidCharacters' | null>(null);
-  const recovery = useMutation({ mutationFn: (secret: string) => recoverAccess(context, secret) });
+  const recovery = useMutation({ mutationFn: (secret: string) => recoverAccess(context, secret), onSuccess: handleResult });
 
   function handleResult(result: RecoveryResult): void {
     if (!result.isAccepted)
@@ -33,11 +34,13 @@ export function usePinRecovery(onRecover: () => void) {
   }
 
   function submitSecret(): void {
+    // On a phone the keyboard would cover the result.
+    Keyboard.dismiss();
     const secret = parseSecret(text);
     if (secret === null)
       setInputError(text.trim() === '' ? 'empty' : 'invalidCharacters');
     else if (!recovery.isPending)
-      recovery.mutate(secret, { onSuccess: handleResult });
+      recovery.mutate(secret);
   }
 
   const failureReason = recovery.data?.isAccepted === false ? recovery.data.reason : null;
