@@ -31,8 +31,6 @@ test('a restarted server is reconnected and its variables are applied again', as
 test('a server that goes silent turns the dot red', async ({ page, mock }) => {
   mock.setSilent(true);
 
-  await getDot(page).waitFor();
-
   await expect(getDot(page)).toBeVisible();
 });
 

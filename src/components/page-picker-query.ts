@@ -8,7 +8,7 @@ import { useAppContext, useRuntime, useServerAccess } from '@/stores/app-context
 import { storeKnownPages } from '@/stores/known-pages';
 import { useLocalNetworkRetry } from './use-local-network-retry';
 
-/** Reads the pages of `access`. The data is null when Indigo answers over HTTP but its page feed does not. */
+/** Reads the pages of `access`. `serverPages` is null while loading, after an error, and when Indigo answers only over HTTP. */
 export function usePagesQuery(access: ServerAccess) {
   const { platform, stores } = useAppContext();
   const isSavedServer = useServerAccess()?.origin === access.origin;
@@ -27,11 +27,13 @@ export function usePagesQuery(access: ServerAccess) {
       return pages;
     },
   });
-  useLocalNetworkRetry(!query.data, () => void query.refetch());
+  // A query keeps its previous data after a failed refetch.
+  const serverPages = query.isSuccess ? query.data : null;
+  useLocalNetworkRetry(!serverPages, () => void query.refetch());
 
   const savedPages = useMemo<IndigoPage[]>(
     () => isSavedServer ? Object.entries(knownPages).map(([id, page]) => ({ id: Number(id), ...page })) : [],
     [isSavedServer, knownPages],
   );
-  return { query, savedPages };
+  return { query, serverPages, savedPages };
 }

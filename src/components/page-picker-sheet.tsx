@@ -20,10 +20,11 @@ type PagePickerSheetProps = {
 /** A searchable list of the server's control pages. While the saved server cannot be read, it lists the last known pages. */
 export function PagePickerSheet({ access, title, selectedIds, onSelect, onClose }: PagePickerSheetProps) {
   const { t } = useTranslation();
-  const { query, savedPages } = usePagesQuery(access);
-  const failureText = useFailureText(getFailureReason(query.error));
-  const pages = query.data ?? savedPages;
-  const isShowingSavedPages = !query.isPending && !query.data && savedPages.length > 0;
+  const { query, serverPages, savedPages } = usePagesQuery(access);
+  const requestFailureText = useFailureText(getFailureReason(query.error));
+  const failureText = query.isError ? requestFailureText : { title: t('connection.picker.feedFailed'), description: t('connection.picker.feedFailedHelp') };
+  const pages = serverPages ?? savedPages;
+  const isShowingSavedPages = !query.isPending && !serverPages && savedPages.length > 0;
 
   const items = useMemo(() => {
     const collator = new Intl.Collator('en', { numeric: true });
@@ -41,17 +42,21 @@ export function PagePickerSheet({ access, title, selectedIds, onSelect, onClose 
   function renderPlaceholder(): ReactNode {
     if (query.isFetching)
       return <LoadingState label={t('connection.picker.loading')} />;
-    if (query.isError)
+    if (!serverPages)
       return <EmptyState icon="lan-disconnect" tint="red" {...failureText}>{retryButton}</EmptyState>;
-    if (query.data)
-      return <EmptyState icon="view-dashboard-outline" title={t('connection.picker.empty')} description={t('connection.picker.emptyHelp')}>{retryButton}</EmptyState>;
-    return <EmptyState icon="alert-circle-outline" tint="red" title={t('connection.picker.feedFailed')} description={t('connection.picker.feedFailedHelp')}>{retryButton}</EmptyState>;
+    return (
+      <EmptyState icon="view-dashboard-outline" title={t('connection.picker.empty')} description={t('connection.picker.emptyHelp')}>
+        {retryButton}
+      </EmptyState>
+    );
   }
 
   return (
     <Sheet title={title} onClose={onClose} isFullHeight>
       {isShowingSavedPages && (
-        <Notice kind="warning" icon="cloud-off-outline" title={t('connection.picker.offline')} description={t('connection.picker.offlineHelp')}>{retryButton}</Notice>
+        <Notice kind="warning" title={t('connection.picker.offline')} description={t('connection.picker.offlineHelp', { cause: failureText.title })}>
+          {retryButton}
+        </Notice>
       )}
       <SearchList items={items} selectedIds={selectedIds} onSelect={onSelect} placeholder={items.length === 0 && renderPlaceholder()} />
     </Sheet>

@@ -238,6 +238,19 @@ describe('page picker', () => {
     expect(screen.getByText('No control pages')).toBeOnTheScreen();
   });
 
+  it('shows the failure of a retry in place of the earlier empty list', async () => {
+    const { server } = await renderSetup(VALID_FIELDS);
+    server.pages.clear();
+    await pressButton('Choose');
+    await settleRequests();
+    server.stop();
+
+    await pressButton('Try again');
+    await settleRequests();
+
+    expect(screen.getByText('Server unreachable')).toBeOnTheScreen();
+  });
+
   it('lists the pages on a retry after a failure', async () => {
     const { server } = await renderSetup(VALID_FIELDS);
     server.stop();

@@ -3,7 +3,8 @@ import { isPastedText } from './is-pasted-text';
 
 describe('isPastedText', () => {
   it('is false for one keystroke or a deletion at any selection', () => {
-    fc.assert(fc.property(fc.string(), fc.string(), fc.string(), fc.string({ maxLength: 1 }), (before, selection, after, key) => {
+    const editArbitrary = fc.record({ before: fc.string(), selection: fc.string(), after: fc.string(), key: fc.string({ maxLength: 1 }) });
+    fc.assert(fc.property(editArbitrary, ({ before, selection, after, key }) => {
       expect(isPastedText(before + selection + after, before + key + after)).toBe(false);
     }), { seed: 1, numRuns: 500 });
   });

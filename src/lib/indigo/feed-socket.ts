@@ -18,7 +18,7 @@ type FeedSocketOptions = {
   onClose: () => void;
 };
 
-export type FeedSocket = {
+type FeedSocket = {
   /** Returns false when the socket is not open. */
   send: (message: object) => boolean;
   /** Call it when the list has arrived. */

@@ -2,7 +2,7 @@ import { parseHost } from './parse-host';
 import { trimInput } from './trim-input';
 
 /** The parts that an address states. They are not validated. */
-export type AddressParts = {
+type AddressParts = {
   host: string;
   port?: string;
   useHttps?: boolean;

@@ -47,7 +47,7 @@ const variableMessageSchema = z.discriminatedUnion('message', [
 
 export type VariableMessage = z.infer<typeof variableMessageSchema>;
 
-export type DecodedMessage
+type DecodedMessage
   = | VariableMessage
     /** `description` is the server's error text, or the undecodable message itself. */
     | { message: 'invalid'; description: string; requestId?: unknown };

@@ -26,7 +26,7 @@ export function SetupHeader() {
 export function SetupIntroduction() {
   const { t } = useTranslation();
   return (
-    <View className="max-w-92 flex-[4] gap-6">
+    <View className="max-w-92 flex-[11] gap-6">
       <Logo size={72} />
       <View className="gap-3">
         <Text role="heading" variant="headline">{t('connection.setup.headline')}</Text>
