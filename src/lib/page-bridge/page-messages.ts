@@ -39,6 +39,8 @@ const pageMessageSchema = z.discriminatedUnion('type', [
   /** `html` is an inert, self-contained document that is laid out at `detectedSize`. */
   z.object({ type: z.literal('snapshot'), html: z.string(), detectedSize: sizeSchema }),
   z.object({ type: z.literal('snapshotFailed'), reason: z.string() }),
+  /** The retained page has a stream that it cannot close. The app discards the view. */
+  z.object({ type: z.literal('retentionFailed') }),
   z.object({ type: z.literal('pong') }),
 ]);
 

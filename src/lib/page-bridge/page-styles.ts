@@ -27,8 +27,10 @@ export function createTransformCss({ x, y, scale, designSize }: PageTransform): 
     'transform-origin': '0 0',
     'transform': `translate(${x}px,${y}px) scale(${scale})`,
   });
+  // WebKit fills the view with the colour of `body` whatever the root's is, so `html::after` covers it.
   // The inset keeps a white canvas from showing through the page's antialiased edge.
   return `html{${root}}
+html::after{content:"";position:fixed;left:0;top:0;right:0;bottom:0;z-index:-2;background:#000}
 body,html::before{${page};overflow:hidden!important;overflow:clip!important}
 html::before{content:"";z-index:-1;clip-path:inset(${1 / scale}px)}`;
 }

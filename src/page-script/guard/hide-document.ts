@@ -1,7 +1,8 @@
 import { adoptStyleSheet } from '../dom/style-sheet';
 
-/** Makes the document black and untouchable, and stops loading it. */
+/** Makes the document black and untouchable until the app discards the view. */
 export function hideDocument(): void {
-  adoptStyleSheet('html{background:#000!important;pointer-events:none!important}html>*{display:none!important}');
-  window.stop();
+  adoptStyleSheet(`
+    html>*{display:none!important}
+    html::after{content:"";position:fixed;left:0;top:0;right:0;bottom:0;background:#000}`);
 }

@@ -34,6 +34,8 @@ export function createFrameClipPath(box: Rectangle, transform: PageTransform): s
     (parts, cutout) => parts.flatMap(part => subtractRectangle(part, cutout)),
     boxInPage ? [boxInPage] : [],
   );
+  if (visibleParts.some(part => isSameRectangle(part, box)))
+    return 'none';
   const outlines = visibleParts.map(({ x, y, width, height }) => `M${x - box.x} ${y - box.y}h${width}v${height}h${-width}z`);
   return `path("${outlines.join('') || 'M0 0z'}")`;
 }

@@ -1,6 +1,7 @@
 import type { PageContext } from '../page-context';
 import type { RefreshingImages } from './refreshing-images';
 import type { Point, Rectangle } from '@/lib/page-bridge/geometry';
+import type { PageTransform } from '@/lib/page-bridge/page-transform';
 import { getDistance, intersectRectangles, isSameRectangle } from '@/lib/page-bridge/geometry';
 import { formatImportantDeclarations } from '@/lib/page-bridge/page-styles';
 import { toDesignRectangle, toScreenRectangle } from '@/lib/page-bridge/page-transform';
@@ -12,6 +13,7 @@ import { getSandboxTokens } from './embedded-frames';
 import { createFrameClipPath } from './frame-clip';
 
 const FRAME_ATTRIBUTE = 'data-sconce-frame';
+const CONTAINER_TAG_NAME = 'sconce-frame';
 const LAYOUT_INTERVAL_MS = 16;
 
 export type InlineFrame = {
@@ -23,6 +25,26 @@ export type InlineFrame = {
 };
 
 type InlineFrameOptions = PageContext & { refreshingImages: RefreshingImages; onChange: () => void };
+
+type FrameShape = { box: Rectangle; borderRadius: string };
+
+function createFrameCss({ box, borderRadius }: FrameShape, transform: PageTransform): string {
+  const { x, y } = toScreenRectangle(box, transform);
+  const size = { width: `${box.width}px`, height: `${box.height}px` };
+  // WebKit does not paint an iframe that has a `clip-path` of its own.
+  const container = formatImportantDeclarations({
+    ...size,
+    'position': 'fixed',
+    'left': 0,
+    'top': 0,
+    'z-index': 2147483647,
+    'transform-origin': '0 0',
+    'transform': `translate(${x}px,${y}px) scale(${transform.scale})`,
+    'clip-path': createFrameClipPath(box, transform),
+  });
+  const frame = formatImportantDeclarations({ 'all': 'initial', ...size, 'display': 'block', 'border-radius': borderRadius });
+  return `${CONTAINER_TAG_NAME}{${container}}${CONTAINER_TAG_NAME}>iframe{${frame}}`;
+}
 
 function createFrameElement(url: URL): HTMLIFrameElement {
   const element = document.createElement('iframe');
@@ -46,11 +68,12 @@ function holdsSecret(url: URL, secret: string | undefined): boolean {
   return secret !== undefined && parts.some(part => part === secret || part === encodeURIComponent(secret) || part.includes(`api-key=${encodeURIComponent(secret)}`));
 }
 
-/** The frame is a child of the root element, so that it keeps playing when the page replaces the content of `body`. */
+/** The frame lies outside `body`, so that it keeps playing when the page replaces its content. */
 export function createInlineFrame(options: InlineFrameOptions): InlineFrame {
   const { secret, postMessage, getConfiguration, getTransform, refreshingImages, onChange } = options;
   const styleSheet = adoptStyleSheet();
-  let frame: { element: HTMLIFrameElement; box: Rectangle; borderRadius: string } | null = null;
+  const container = document.createElement(CONTAINER_TAG_NAME);
+  let frame: FrameShape | null = null;
   let requestCount = 0;
 
   const getDesignRectangle = (image: Element) => toDesignRectangle(getRestingRectangle(image), getTransform());
@@ -68,29 +91,14 @@ export function createInlineFrame(options: InlineFrameOptions): InlineFrame {
   function updateLayout(): void {
     if (!frame)
       return;
-    const { element, box, borderRadius } = frame;
-    const transform = getTransform();
-    const { x, y } = toScreenRectangle(box, transform);
-    styleSheet.replaceSync(`iframe[${FRAME_ATTRIBUTE}]{${formatImportantDeclarations({
-      'all': 'initial',
-      'position': 'fixed',
-      'left': 0,
-      'top': 0,
-      'z-index': 2147483647,
-      'width': `${box.width}px`,
-      'height': `${box.height}px`,
-      'border-radius': borderRadius,
-      'transform-origin': '0 0',
-      'transform': `translate(${x}px,${y}px) scale(${transform.scale})`,
-      'clip-path': createFrameClipPath(box, transform),
-    })}}`);
-    if (!element.isConnected)
-      document.documentElement.append(element);
+    styleSheet.replaceSync(createFrameCss(frame, getTransform()));
+    if (!container.isConnected)
+      document.documentElement.append(container);
   }
 
   function close(): void {
     requestCount++;
-    frame?.element.remove();
+    container.remove();
     frame = null;
     onChange();
   }
@@ -99,8 +107,9 @@ export function createInlineFrame(options: InlineFrameOptions): InlineFrame {
     const element = createFrameElement(url);
     element.addEventListener('load', () => hasServerDocument(element) && close());
     const image = [...document.images].find(candidate => isSameRectangle(getDesignRectangle(candidate), box));
-    frame?.element.remove();
-    frame = { element, box, borderRadius: image ? getComputedStyle(image).borderRadius : '0' };
+    container.textContent = '';
+    container.append(element);
+    frame = { box, borderRadius: image ? getComputedStyle(image).borderRadius : '0' };
     updateLayout();
     onChange();
   }

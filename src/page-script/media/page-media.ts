@@ -3,17 +3,17 @@ import type { InlineFrame } from './inline-frame';
 import type { RefreshingImages } from './refreshing-images';
 import { enforceMetaTag } from '../dom/meta-tags';
 import { observeMutations } from '../dom/mutations';
-import { isServerUrl } from '../urls';
 import { sandboxEmbeddedFrame, setFrameSuspended } from './embedded-frames';
 import { createInlineFrame } from './inline-frame';
+import { namesArtworkFile } from './refresh-patterns';
 import { detectRefreshingImages } from './refreshing-images';
-import { setImageSuspended } from './suspend-images';
+import { CAN_CLOSE_IMAGE_STREAMS, setImageSuspended } from './suspend-images';
 import { blockPlayback, setPlayerSuspended } from './suspend-players';
 
 export type PageMedia = {
   inlineFrame: InlineFrame;
   refreshingImages: RefreshingImages;
-  /** Whether `image` refreshes, or may do so: an image on another host cannot be probed. */
+  /** Whether `image` refreshes or may be a stream. */
   isLiveImage: (image: HTMLImageElement) => boolean;
   setRetained: (isRetained: boolean) => void;
 };
@@ -21,16 +21,30 @@ export type PageMedia = {
 /** Decides which of the page's images, iframes and players may load, and applies that again after each change to the DOM. */
 export function managePageMedia(context: PageContext): PageMedia {
   let isRetained = false;
+  let previousImages: HTMLImageElement[] = [];
   const refreshingImages = detectRefreshingImages(updateMedia);
   const inlineFrame = createInlineFrame({ ...context, refreshingImages, onChange: updateMedia });
 
   function isLiveImage(image: HTMLImageElement): boolean {
-    return refreshingImages.isRefreshing(image) || (image.src.startsWith('http') && !isServerUrl(image.src));
+    return refreshingImages.isRefreshing(image) || refreshingImages.mayBeStream(image);
+  }
+
+  function updateImages(): void {
+    const images = [...document.images];
+    for (const image of images) {
+      const shouldSuspend = isRetained ? isLiveImage(image) : inlineFrame.isCovering(image);
+      const isUnstoppable = shouldSuspend && !CAN_CLOSE_IMAGE_STREAMS && refreshingImages.mayBeStream(image);
+      setImageSuspended(image, shouldSuspend && !isUnstoppable);
+      if (isUnstoppable && isRetained)
+        context.postMessage({ type: 'retentionFailed' });
+    }
+    // An image that the page removed keeps its stream open until it is garbage collected.
+    previousImages.filter(image => !image.isConnected && !namesArtworkFile(image.src)).forEach(image => setImageSuspended(image, true));
+    previousImages = images;
   }
 
   function updateMedia(): void {
-    for (const image of document.images)
-      setImageSuspended(image, isRetained ? isLiveImage(image) : inlineFrame.isCovering(image));
+    updateImages();
     for (const player of document.querySelectorAll<HTMLMediaElement>('audio,video'))
       setPlayerSuspended(player, isRetained);
     for (const frame of document.querySelectorAll<HTMLIFrameElement>('body iframe')) {

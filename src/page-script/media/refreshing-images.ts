@@ -5,31 +5,40 @@ import { isServerUrl, parseUrl } from '../urls';
 import { createRefreshPattern, findReloadPattern, hasRefreshKeyword, matchesRefreshPattern, namesArtworkFile } from './refresh-patterns';
 
 /** In design pixels. A smaller image is an icon. */
-const MIN_PROBED_SIZE = 64;
-const MAX_PATTERN_COUNT = 64;
+const MIN_CAMERA_SIZE = 64;
+const MAX_DETECTION_COUNT = 64;
 const MAX_PROBED_URL_COUNT = 500;
 const PROBE_TIMEOUT_MS = 2000;
 const PROBE_INTERVAL_MS = 250;
 
 export type RefreshingImages = {
   isRefreshing: (image: HTMLImageElement) => boolean;
+  /** Whether the image is one endless response, such as MJPEG, or may be: an image on another host cannot be probed. */
+  mayBeStream: (image: HTMLImageElement) => boolean;
   /** Probes the page's images, now and as they are added. Call it after `ready`, which it would delay. */
   startProbing: () => void;
   /** Resolves when every image that is on the page now has been probed. */
   probeImages: () => Promise<void>;
 };
 
+type ImageKind = 'static' | 'refreshing' | 'stream';
+
 /** Reads only the response headers, which come from the HTTP cache for a static image. */
-async function isLiveResource(url: string): Promise<boolean> {
+async function probeImageKind(url: string): Promise<ImageKind> {
   const abortController = new AbortController();
   const request = fetch(url, { cache: 'force-cache', signal: abortController.signal }).catch(() => undefined);
   const response = await waitWithTimeout(request, PROBE_TIMEOUT_MS);
   abortController.abort();
   if (!response?.ok)
-    return false;
-  const isStream = response.headers.get('Content-Type')?.startsWith('multipart/') ?? false;
-  const isUncacheable = response.headers.get('Cache-Control')?.includes('no-store') ?? false;
-  return isStream || (isUncacheable && !namesArtworkFile(url));
+    return 'static';
+  if (response.headers.get('Content-Type')?.startsWith('multipart/'))
+    return 'stream';
+  return response.headers.get('Cache-Control')?.includes('no-store') ? 'refreshing' : 'static';
+}
+
+function mayBeCamera(image: HTMLImageElement): boolean {
+  const isIcon = image.complete && Math.min(image.width, image.height) < MIN_CAMERA_SIZE;
+  return image.src.startsWith('http') && (hasRefreshKeyword(image.src) || !namesArtworkFile(image.src)) && !isIcon;
 }
 
 /** Returns the previous and the next URL if `record` changes an image's source or swaps one image for another. */
@@ -43,43 +52,48 @@ function getSourceChange({ target, attributeName, oldValue, removedNodes, addedN
 
 /** Detects refreshing images by URL, so that the result also holds for the elements that replace them. */
 export function detectRefreshingImages(onDetect: () => void): RefreshingImages {
-  let patterns: RefreshPattern[] = [];
+  let detections: { pattern: RefreshPattern; kind: ImageKind }[] = [];
   const probedUrls = new Set<string>();
   let probeQueue = Promise.resolve();
 
-  const isRefreshingUrl = (url: string) => hasRefreshKeyword(url) || patterns.some(pattern => matchesRefreshPattern(url, pattern));
+  const getDetectedKind = (url: string) => detections.find(({ pattern }) => matchesRefreshPattern(url, pattern))?.kind;
 
-  function addPattern(pattern: RefreshPattern): void {
-    patterns = [...patterns, pattern].slice(-MAX_PATTERN_COUNT);
+  function addDetection(pattern: RefreshPattern, kind: ImageKind): void {
+    detections = [...detections, { pattern, kind }].slice(-MAX_DETECTION_COUNT);
     onDetect();
+  }
+
+  async function probeUrl(url: string): Promise<void> {
+    const kind = await probeImageKind(url);
+    if (kind !== 'static')
+      addDetection(createRefreshPattern(url), kind);
   }
 
   // One request at a time leaves the host's other connections free for taps.
   function probeImages(): Promise<void> {
     for (const image of document.images) {
       const url = image.src;
-      if (probedUrls.size >= MAX_PROBED_URL_COUNT || probedUrls.has(url) || !url || !isServerUrl(url) || isRefreshingUrl(url))
-        continue;
-      if (Math.min(image.width, image.height) < MIN_PROBED_SIZE && image.complete)
-        continue;
-      probedUrls.add(url);
-      probeQueue = probeQueue.then(async () => {
-        if (await isLiveResource(url))
-          addPattern(createRefreshPattern(url));
-      });
+      if (probedUrls.size < MAX_PROBED_URL_COUNT && !probedUrls.has(url) && !getDetectedKind(url) && isServerUrl(url) && mayBeCamera(image)) {
+        probedUrls.add(url);
+        probeQueue = probeQueue.then(() => probeUrl(url));
+      }
     }
     return probeQueue;
   }
 
   observeMutations(records => records.forEach((record) => {
     const change = getSourceChange(record);
-    const pattern = change && !isRefreshingUrl(change[1]) && findReloadPattern(...change);
+    const pattern = change && !getDetectedKind(change[1]) && findReloadPattern(...change);
     if (pattern)
-      addPattern(pattern);
+      addDetection(pattern, 'refreshing');
   }));
 
   return {
-    isRefreshing: image => isRefreshingUrl(image.src),
+    isRefreshing: image => getDetectedKind(image.src) !== undefined || hasRefreshKeyword(image.src),
+    mayBeStream(image) {
+      const kind = getDetectedKind(image.src);
+      return kind ? kind === 'stream' : !isServerUrl(image.src) && mayBeCamera(image);
+    },
     probeImages,
     startProbing() {
       setTimeout(probeImages, PROBE_INTERVAL_MS);

@@ -1,4 +1,5 @@
 import { redactSecret } from '@/lib/indigo/redact-secret';
+import { readCssRules } from '../dom/css-rules';
 import { replaceCssUrls } from '../dom/css-urls';
 import { isRenderable } from '../dom/elements';
 import { createBlankImageUrl } from '../dom/images';
@@ -25,18 +26,8 @@ export function copyCss(css: string, baseUrl: string, { secret, getImageValue }:
   return redactSecret(cssWithoutUrls, secret).replace(/</g, '\\3c ');
 }
 
-function readRules(styleSheet: CSSStyleSheet | null): CSSRule[] {
-  try {
-    return styleSheet && !styleSheet.disabled ? [...styleSheet.cssRules] : [];
-  }
-  catch {
-    // The rules of a style sheet from another origin are not readable.
-    return [];
-  }
-}
-
 export function copyStyleSheet(styleSheet: CSSStyleSheet | null, options: CopyOptions): string {
-  const css = readRules(styleSheet)
+  const css = readCssRules(styleSheet)
     .filter(rule => !(rule instanceof CSSFontFaceRule))
     .map(rule => rule instanceof CSSImportRule
       ? copyStyleSheet(rule.styleSheet, options)

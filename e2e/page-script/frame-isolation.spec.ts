@@ -1,0 +1,82 @@
+import type { TestView } from './support/test-view';
+import { expect } from '@playwright/test';
+import { PAGE_IDS, TEST_SECRET } from '../../dev/mock-server';
+import { test } from './support/fixtures';
+import { BOX_CENTER, BOX_STYLE, createImageFile, RED } from './support/markup';
+
+/** On a tap, which grants user activation, tries what a frame must not do and posts the results to its parent. */
+const REPORTING_DOCUMENT = `<body style="margin:0;height:100vh"><script>
+  const runOrNull = (action) => { try { return action() ?? null; } catch { return null; } };
+  onclick = () => parent.postMessage({
+    referrer: document.referrer,
+    parentUrl: runOrNull(() => parent.location.href),
+    hasOpenedWindow: runOrNull(() => open('about:blank')) !== null,
+    hasNavigatedTop: runOrNull(() => { top.location = '/target'; return true; }) === true,
+  }, '*');
+  parent.postMessage('loaded', '*');
+</script>`;
+const RECEIVER_SCRIPT = '<script>onmessage = ({ data }) => { window[data === "loaded" ? "isFrameLoaded" : "frameReport"] = data; }</script>';
+
+function serveReportingDocument(view: TestView, host: 'external' | 'public'): string {
+  view.server.setCameraFile('/report.html', REPORTING_DOCUMENT);
+  view.server.setOwnerFile('/public/report.html', REPORTING_DOCUMENT);
+  return host === 'external' ? `${view.server.cameraOrigin}/report.html` : `${view.proxy.origin}/public/report.html`;
+}
+
+async function getFrameReport(view: TestView): Promise<unknown> {
+  await view.waitUntil('window.isFrameLoaded');
+  // A frame in another process takes no input until its first paint.
+  await expect(async () => {
+    await view.tap(BOX_CENTER);
+    expect(await view.evaluate('"frameReport" in window')).toBe(true);
+  }).toPass();
+  return view.evaluate('frameReport');
+}
+
+const ISOLATED_REPORT = { referrer: expect.not.stringContaining(TEST_SECRET), parentUrl: null, hasOpenedWindow: false, hasNavigatedTop: false };
+
+for (const host of ['external', 'public'] as const) {
+  test(`isolates an inline frame on the ${host} host`, async ({ view }) => {
+    view.proxy.setFile('/refreshingimage', createImageFile(RED));
+    await view.openContent(`${RECEIVER_SCRIPT}<img src="/refreshingimage" style="${BOX_STYLE}">`);
+    await view.openFrame(serveReportingDocument(view, host));
+    expect(await getFrameReport(view)).toEqual(ISOLATED_REPORT);
+  });
+
+  test(`isolates an iframe that the page embeds from the ${host} host`, async ({ view }) => {
+    await view.openContent(`${RECEIVER_SCRIPT}<iframe src="${serveReportingDocument(view, host)}" style="${BOX_STYLE}"></iframe>`);
+    expect(await getFrameReport(view)).toEqual(ISOLATED_REPORT);
+  });
+}
+
+test('sends no secret in the referrer of a page that asks for full referrers', async ({ view, server }) => {
+  await view.openDocument('<meta name="referrer" content="unsafe-url"><body>Cameras');
+  await view.runScript(`document.body.innerHTML = '<iframe src="${server.cameraOrigin}/porch"></iframe>'`);
+  await expect.poll(() => server.getOpenCameraStreamCount()).toBe(1);
+  expect(JSON.stringify(server.getCameraRequests())).not.toContain(TEST_SECRET);
+});
+
+test('keeps a stricter sandbox that the page set', async ({ view, server }) => {
+  await view.openContent(`<iframe sandbox="allow-scripts allow-popups" src="${server.cameraOrigin}/porch"></iframe>`);
+  expect(await view.evaluate('document.querySelector("iframe").sandbox.value')).toBe('allow-scripts');
+});
+
+test('keeps an embedded webcam streaming', async ({ view, server }) => {
+  await view.openContent(`<iframe src="${server.cameraOrigin}/porch"></iframe>`);
+  await expect.poll(() => server.getOpenCameraStreamCount()).toBe(1);
+});
+
+test('keeps the embedded graph drawing', async ({ view }) => {
+  await view.openPage(PAGE_IDS.energy);
+  const center = await view.getCenter('iframe');
+  const graphColor = await view.getColor(center);
+  await view.runScript('document.querySelector("iframe").remove()');
+  expect(await view.getColor(center)).not.toBe(graphColor);
+});
+
+test('lets a graph under /static/ fetch its data from the server', async ({ view }) => {
+  view.proxy.setFile('/static/power.csv', { body: '1,2,3' });
+  view.proxy.setFile('/static/graph.html', { body: '<script>fetch("power.csv").then(response => response.text()).then(text => parent.postMessage(text, "*"))</script>' });
+  await view.openContent(`${RECEIVER_SCRIPT}<iframe src="/static/graph.html"></iframe>`);
+  await expect.poll(() => view.evaluate('window.frameReport')).toBe('1,2,3');
+});
