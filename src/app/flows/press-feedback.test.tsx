@@ -114,6 +114,15 @@ describe('defaults', () => {
     expect(app.getStoredFeedback().defaultSoundId).toBeNull();
   });
 
+  it('reports a preview that cannot be played', async () => {
+    const app = await openSection();
+    await pressButton('Play Soft click');
+
+    await runAndSettle(() => [...app.device.services.audio.players].forEach(player => player.emitStatus({ type: 'failed', message: 'No output' })));
+
+    expect(screen.getByText(/^This sound could not be played/)).toBeOnTheScreen();
+  });
+
   it('previews the current sound', async () => {
     const app = await openSection({ defaultSoundId: 2 });
 

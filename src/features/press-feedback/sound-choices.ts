@@ -6,7 +6,7 @@ export type SoundOption = { id: number; name: string; file: number | string | nu
 /** What the section needs from the sounds feature. */
 export type SoundChoices = {
   sounds: SoundOption[];
-  previewSound: (soundId: number) => void;
+  previewSound: (soundId: number, onError: () => void) => void;
   stopPreview: () => void;
 };
 

@@ -2,7 +2,7 @@ import type { SoundChoices } from '../sound-choices';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
-import { Button, Group, IconButton, PressableRow, Sheet, Text } from '@/components/ui';
+import { Button, Group, IconButton, PressableRow, Sheet, showToast, Text } from '@/components/ui';
 import { getSoundName } from '../sound-choices';
 
 type SoundRowProps = {
@@ -12,10 +12,15 @@ type SoundRowProps = {
   onChange: (soundId: number | null) => void;
 };
 
+type SoundSheetProps = SoundRowProps & {
+  onPreview: (soundId: number) => void;
+  onClose: () => void;
+};
+
 /** The sheet stays open after a choice, so that sounds can be compared. */
-function SoundSheet({ title, soundChoices, soundId, onChange, onClose }: SoundRowProps & { onClose: () => void }) {
+function SoundSheet({ title, soundChoices, soundId, onChange, onPreview, onClose }: SoundSheetProps) {
   const { t } = useTranslation();
-  const { sounds, previewSound, stopPreview } = soundChoices;
+  const { sounds, stopPreview } = soundChoices;
 
   function getSelectionProps(optionId: number | null) {
     const isSelected = optionId === soundId;
@@ -24,7 +29,7 @@ function SoundSheet({ title, soundChoices, soundId, onChange, onClose }: SoundRo
       if (optionId === null)
         stopPreview();
       else
-        previewSound(optionId);
+        onPreview(optionId);
     }
     return { isSelected, accessory: isSelected ? 'check' : 'none', onPress: selectSound } as const;
   }
@@ -59,6 +64,15 @@ export function SoundRow(props: SoundRowProps) {
 
   useEffect(() => stopPreview, [stopPreview]);
 
+  function playPreview(previewedId: number): void {
+    previewSound(previewedId, () => showToast(t('pressFeedback.sound.previewFailed'), 'error'));
+  }
+
+  function closeSheet(): void {
+    stopPreview();
+    setIsChoosing(false);
+  }
+
   return (
     <View className="flex-row items-center">
       <View className="flex-1">
@@ -66,10 +80,10 @@ export function SoundRow(props: SoundRowProps) {
       </View>
       {soundId !== null && (
         <View className="pr-4">
-          <IconButton icon="play" label={t('pressFeedback.sound.play', { name: soundName })} hasBackground onPress={() => previewSound(soundId)} />
+          <IconButton icon="play" label={t('pressFeedback.sound.play', { name: soundName })} hasBackground onPress={() => playPreview(soundId)} />
         </View>
       )}
-      {isChoosing && <SoundSheet {...props} onClose={() => setIsChoosing(false)} />}
+      {isChoosing && <SoundSheet {...props} onPreview={playPreview} onClose={closeSheet} />}
     </View>
   );
 }
