@@ -16,6 +16,8 @@ function parseLastArgument<Value>(script: string, functionName: string): Value {
 /** The page inside one mounted web view. It plays the part of the page script. */
 export class TestPage {
   readonly commands: PageCommand[] = [];
+  /** How often the app has injected the page script through the handle. */
+  installCount = 0;
   /** Set it to simulate a page that hangs. */
   isUnresponsive = false;
 
@@ -48,6 +50,10 @@ export class TestPage {
   }
 
   receiveScript(script: string): void {
+    if (script === this.props.injectedJavaScript) {
+      this.installCount += 1;
+      return;
+    }
     const command = parseLastArgument<PageCommand>(script, COMMAND_RECEIVER_NAME);
     this.commands.push(command);
     if (command.type === 'ping' && !this.isUnresponsive)

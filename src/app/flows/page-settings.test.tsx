@@ -111,7 +111,7 @@ describe('allowed pages', () => {
 
   it('adds several pages by name', async () => {
     const app = await renderPagesSection();
-    await pressButton('Choose by name');
+    await pressButton('Add by name');
     await advanceTime();
     await pressButton('Garage');
     await pressButton('Front door');

@@ -63,6 +63,18 @@ describe('saving', () => {
     expect(requireVisiblePage(app).getCommands('captureSnapshot')).toHaveLength(0);
   });
 
+  it('does not take image data for the secret', async () => {
+    const app = await renderPages();
+    const credential = { origin: FAKE_SERVER.origin, secret: '1234' };
+    const relaunchedApp = await app.relaunch(() => {
+      app.server.secret = credential.secret;
+      app.device.state.secureValues.set('credential', JSON.stringify(credential));
+    });
+    await postSnapshot(relaunchedApp, `${PAGE_TEXT}<img src="data:image/png;base64,AA1234AA">`);
+
+    expect(getStoredText(relaunchedApp)).toContain(PAGE_TEXT);
+  });
+
   it.each([
     ['holds the secret', `${PAGE_TEXT} ${FAKE_SERVER.secret}`],
     ['has more than 5 MB in UTF-8', `${PAGE_TEXT} ${'ü'.repeat(2_500_000)}`],

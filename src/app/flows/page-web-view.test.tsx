@@ -71,6 +71,13 @@ describe('props', () => {
     expect(injectedJavaScript).not.toContain(secret);
   });
 
+  it('injects the script again when Android commits the document', async () => {
+    const app = await renderWithLoadingPage();
+    await runAndSettle(() => getNativeProps('hidden-page-view').onLoadingStart({ nativeEvent: { url: getPageLink(102) } }));
+
+    expect(requireMountedPage(app, 102).installCount).toBe(isIos ? 0 : 1);
+  });
+
   it('passes the settings to the script as JSON', async () => {
     const overrides = [{ elementId: '`alert(1)`"\\</script>', animation: 'flash' as const, soundId: null }];
     const app = await renderPages({ settings: { pressFeedback: { overrides } } });

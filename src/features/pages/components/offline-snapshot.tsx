@@ -15,7 +15,7 @@ import { isPagePermitted } from '../page-policy';
 import { readSnapshot } from '../snapshot/snapshot-storage';
 import { KIOSK_WEB_VIEW_PROPS } from './web-view-props';
 
-const BANNER_MARGIN = 16;
+const BANNER_MARGIN = 32;
 
 function SnapshotWebView({ snapshot, onFailure }: { snapshot: Snapshot; onFailure: () => void }) {
   const { WebView, operatingSystem } = useAppContext().platform;
@@ -50,11 +50,11 @@ function OfflineBanner({ savedAt }: { savedAt: number }) {
   const date = savedDate.toLocaleDateString('en', { month: 'short', day: 'numeric' });
 
   return (
-    <View className="absolute inset-x-4 items-center" style={{ bottom: useSafeAreaInsets().bottom + BANNER_MARGIN }}>
-      <View role="status" className="max-w-full flex-row items-center gap-3 rounded-2xl border border-border bg-card py-3 pr-5 pl-4">
+    <View className="absolute inset-x-4 items-center" style={{ top: useSafeAreaInsets().top + BANNER_MARGIN }}>
+      <View role="status" className="max-w-full flex-row items-center gap-3 rounded-2xl border border-tint-amber/50 bg-card py-3 pr-5 pl-4">
         <Icon name="cloud-off-outline" size={24} tone="warning" />
         <View className="shrink">
-          <Text variant="strong">{isToday ? t('pages.snapshot.savedToday', { time }) : t('pages.snapshot.savedOnDate', { date, time })}</Text>
+          <Text variant="strong" tone="warning">{isToday ? t('pages.snapshot.savedToday', { time }) : t('pages.snapshot.savedOnDate', { date, time })}</Text>
           <Text variant="help" tone="muted">{t('pages.snapshot.description')}</Text>
         </View>
       </View>

@@ -21,9 +21,10 @@ export const PageWebView = memo(({ controller: { pageViews, viewEvents }, load: 
       {...KIOSK_WEB_VIEW_PROPS[operatingSystem]}
       ref={attachHandle}
       source={{ uri: getControlPageUrl(access, scriptOptions.pageId), headers: getAuthorizationHeaders(access) }}
-      // On Android the first of these races the document, and the second runs only after the load.
       injectedJavaScriptBeforeContentLoaded={installScript}
       injectedJavaScript={installScript}
+      // On Android the first injection races the document, and a stream can delay the second forever. This event follows the commit.
+      onLoadStart={operatingSystem === 'android' ? () => pageViews.injectScript(key, installScript) : undefined}
       onShouldStartLoadWithRequest={request => viewEvents.shouldStartLoad(key, request)}
       onNavigationStateChange={({ url }) => viewEvents.handleUrlChange(key, url)}
       onOpenWindow={({ nativeEvent }) => viewEvents.handleNewWindow(key, nativeEvent.targetUrl)}

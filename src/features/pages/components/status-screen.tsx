@@ -52,9 +52,9 @@ export function StatusScreen({ kind, retryAt }: { kind: StatusKind; retryAt: Pag
     <Screen>
       <ScrollView alwaysBounceVertical={false} contentContainerClassName="grow items-center justify-center gap-6 p-6">
         <Emblem kind={kind} />
-        <View role="status" className="max-w-90 gap-2">
+        <View role="status" className="items-center gap-2">
           <Text role="heading" variant="title" className="text-center">{t(`pages.status.${kind}.title`, values)}</Text>
-          <Text tone="muted" className="text-center">{t(`pages.status.${kind}.description`, values)}</Text>
+          <Text tone="muted" className="max-w-76 text-center">{t(`pages.status.${kind}.description`, values)}</Text>
         </View>
         {retryAt !== undefined && (
           <View className="rounded-xl bg-control px-3.5 py-2">

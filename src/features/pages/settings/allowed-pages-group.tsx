@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { PagePickerSheet } from '@/components/page-picker-sheet';
-import { Button, CompactInput, ConfirmSheet, Group, IconButton, IconTile, PressableRow, Row, useDraftText } from '@/components/ui';
+import { Button, CompactInput, ConfirmSheet, Group, IconButton, IconTile, PressableRow, Row, showToast, useDraftText } from '@/components/ui';
 import { useGetPageName } from '@/components/use-get-page-name';
 import { parseObjectId } from '@/lib/indigo/object-id';
 import { useAppContext, useServerAccess, useSettings } from '@/stores/app-context';
@@ -28,8 +28,8 @@ export function AllowedPagesGroup() {
 
   function togglePage(pageId: number): void {
     if (pageId === defaultPageId)
-      return;
-    if (allowedPageIds.includes(pageId))
+      showToast(t('pages.allowed.isDefault', { name: getPageName(pageId) }));
+    else if (allowedPageIds.includes(pageId))
       removePage(pageId);
     else
       addPage(pageId);
@@ -46,7 +46,7 @@ export function AllowedPagesGroup() {
 
   return (
     <>
-      <Group label={t('pages.allowed.label')} footer={t('pages.allowed.help')} hasIconInset>
+      <Group label={t('pages.allowed.label')} hasIconInset>
         {listedPageIds.length === 0 && (
           <Row leading={<IconTile name="lock-outline" tint="gray" />} title={t('pages.allowed.empty')} description={t('pages.allowed.emptyHelp')} />
         )}
@@ -55,12 +55,12 @@ export function AllowedPagesGroup() {
             <IconButton icon="trash-can-outline" label={t('pages.allowed.remove', { name: getPageName(pageId) })} onPress={() => setPageIdToRemove(pageId)} />
           </Row>
         ))}
-        {access && (
-          <PressableRow leading={<IconTile name="magnify" tint="accent" />} title={t('pages.allowed.choose')} onPress={() => setIsPickerOpen(true)} />
-        )}
-        <Row leading={<IconTile name="plus" tint="accent" />} title={t('pages.allowed.addById')} error={draft.error}>
+      </Group>
+      <Group footer={t('pages.allowed.help')}>
+        {access && <PressableRow title={t('pages.allowed.choose')} onPress={() => setIsPickerOpen(true)} />}
+        <Row title={t('pages.allowed.addById')} error={draft.error}>
           <View className="shrink flex-row flex-wrap gap-2">
-            <CompactInput label={t('pages.allowed.inputLabel')} placeholder={t('pages.idPlaceholder')} {...PAGE_ID_INPUT_PROPS} {...draft.inputProps} />
+            <CompactInput label={t('pages.allowed.inputLabel')} placeholder={t('pages.idLabel')} {...PAGE_ID_INPUT_PROPS} {...draft.inputProps} />
             <Button
               label={t('pages.allowed.addShort')}
               accessibilityLabel={t('pages.allowed.add')}

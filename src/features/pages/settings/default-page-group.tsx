@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { PagePickerSheet } from '@/components/page-picker-sheet';
 import { Button, CompactInput, Group, IconTile, Row, useDraftText } from '@/components/ui';
 import { useGetPageName } from '@/components/use-get-page-name';
@@ -32,22 +31,18 @@ export function DefaultPageGroup() {
   return (
     <>
       <Group label={t('pages.default.label')} footer={t('pages.default.help')}>
-        <Row
-          leading={<IconTile name="home-outline" tint="accent" />}
-          title={defaultPageId === null ? t('pages.default.none') : getPageName(defaultPageId)}
-          error={draft.error}
-        >
-          <View className="shrink flex-row flex-wrap gap-2">
-            <CompactInput label={t('pages.default.inputLabel')} placeholder={t('pages.idPlaceholder')} {...PAGE_ID_INPUT_PROPS} {...draft.inputProps} />
-            <Button
-              label={t('common.choose')}
-              accessibilityLabel={t('pages.default.choose')}
-              variant="secondary"
-              size="small"
-              isDisabled={!access}
-              onPress={() => setIsPickerOpen(true)}
-            />
-          </View>
+        <Row leading={<IconTile name="home-outline" tint="accent" />} title={defaultPageId === null ? t('pages.default.none') : getPageName(defaultPageId)}>
+          <Button
+            label={t('common.choose')}
+            accessibilityLabel={t('pages.default.choose')}
+            variant="secondary"
+            size="small"
+            isDisabled={!access}
+            onPress={() => setIsPickerOpen(true)}
+          />
+        </Row>
+        <Row title={t('pages.idLabel')} error={draft.error}>
+          <CompactInput label={t('pages.default.inputLabel')} {...PAGE_ID_INPUT_PROPS} {...draft.inputProps} />
         </Row>
       </Group>
       {isPickerOpen && access && (

@@ -17,7 +17,8 @@ function validateHtml(html: string, secret: string): void {
   const byteCount = new TextEncoder().encode(html).length;
   if (byteCount > MAX_SNAPSHOT_BYTES)
     throw new Error(`The snapshot has ${byteCount} bytes, and the limit is ${MAX_SNAPSHOT_BYTES}.`);
-  if (containsSecret(html, secret))
+  // Megabytes of Base64 image data would contain a short secret by chance.
+  if (containsSecret(html.replace(/;base64,[\w+/=]+/g, ''), secret))
     throw new Error('The snapshot contains the secret.');
 }
 

@@ -19,6 +19,7 @@ export type PageViews = {
   getVisibleView: () => PageView | undefined;
   getLoadingView: () => PageView | undefined;
   attachHandle: (key: string, handle: WebViewHandle) => Unsubscribe;
+  injectScript: (key: string, script: string) => void;
   sendCommand: (key: string, command: PageCommand) => void;
   sendToVisibleView: (command: PageCommand) => void;
 };
@@ -32,10 +33,8 @@ export function createPageViews({ settings }: Stores): PageViews {
   const store = createMemoryStore<{ views: PageView[] }>({ views: [] });
   const handles = new Map<string, WebViewHandle>();
   const getVisibleView = () => findViewByStatus(store.getState().views, 'visible');
-
-  function sendCommand(key: string, command: PageCommand): void {
-    handles.get(key)?.injectJavaScript(createCommandScript(command));
-  }
+  const injectScript = (key: string, script: string) => handles.get(key)?.injectJavaScript(script);
+  const sendCommand = (key: string, command: PageCommand) => injectScript(key, createCommandScript(command));
 
   return {
     store,
@@ -47,6 +46,7 @@ export function createPageViews({ settings }: Stores): PageViews {
       handles.set(key, handle);
       return () => void handles.delete(key);
     },
+    injectScript,
     sendCommand,
     sendToVisibleView: (command) => {
       const visibleView = getVisibleView();
