@@ -1,5 +1,5 @@
 import { expect } from '@playwright/test';
-import { PAGE_IDS } from '../../dev/mock-server';
+import { createBenchmarkPage, PAGE_IDS } from '../../dev/mock-server';
 import { describeMarkups, test } from './support/fixtures';
 import { BLACK, BOX_CENTER, BOX_STYLE, createImageFile, GREEN, RED } from './support/markup';
 import { getPagePath, selectImage, TOKEN } from './support/test-view';
@@ -15,6 +15,13 @@ test('waits for the images that a script adds after load', async ({ view, server
   server.setLatency(100);
   await view.openPage(PAGE_IDS.garage);
   expect(await view.evaluate('document.images.length > 0 && [...document.images].every(image => image.naturalWidth > 0)')).toBe(true);
+});
+
+test('waits for images that keep arriving over a slow connection', async ({ view, server }) => {
+  server.addPage(createBenchmarkPage({ id: 500, elementCount: 80, isAnimated: false }));
+  server.setLatency(200);
+  await view.openPage(500);
+  expect(await view.evaluate('[...document.images].every(image => image.complete)')).toBe(true);
 });
 
 test('reports ready while an endless response delays load', async ({ view }) => {

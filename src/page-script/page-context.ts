@@ -5,7 +5,7 @@ import type { PageTransform } from '@/lib/page-bridge/page-transform';
 /** What the parts of the page script share. */
 export type PageContext = {
   pageId: number;
-  /** The `api-key` of the page's URL. It is known only so that it can be kept out of frames and snapshots. */
+  /** The `api-key` of the page's URL. It is known only so that it can be kept out of snapshots. */
   secret: string | undefined;
   postMessage: PostMessage;
   getConfiguration: () => PageConfiguration;

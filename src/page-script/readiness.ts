@@ -3,8 +3,7 @@ import { waitForImage } from './dom/images';
 import { observeMutations } from './dom/mutations';
 import { waitWithTimeout } from './dom/timeout';
 
-/** A stream can delay `load` forever. */
-const LOAD_TIMEOUT_MS = 1500;
+const PROGRESS_INTERVAL_MS = 750;
 const CONTENT_TIMEOUT_MS = 3000;
 
 const CONTENT_SELECTOR = 'img,iframe,video,canvas,svg,object,embed,input,button,select';
@@ -15,6 +14,18 @@ function waitForReadyState(isReached: () => boolean): Promise<void> {
     resolveIfReached();
     document.addEventListener('readystatechange', resolveIfReached);
   });
+}
+
+function countPendingImages(): number {
+  return [...document.images].filter(image => !image.complete).length;
+}
+
+/** Waits for `loaded`, but gives up after a further interval in which no image arrived: a stream can delay it forever. */
+async function waitWhileProgressing(loaded: Promise<unknown>): Promise<void> {
+  const waitOneInterval = () => waitWithTimeout(loaded.then(() => true), PROGRESS_INTERVAL_MS);
+  let previousCount = Infinity;
+  while (!await waitOneInterval() && countPendingImages() < previousCount)
+    previousCount = countPendingImages();
 }
 
 function hasText(element: Element): boolean {
@@ -42,13 +53,13 @@ function waitForContent(): Promise<true> {
 /** Resolves when the page can be shown: with true, or with false if the document stayed empty. */
 export async function waitUntilLoaded(): Promise<boolean> {
   await waitForReadyState(() => document.readyState !== 'loading');
-  await waitWithTimeout(waitForReadyState(() => document.readyState === 'complete'), LOAD_TIMEOUT_MS);
+  await waitWhileProgressing(waitForReadyState(() => document.readyState === 'complete'));
   if (hasContent())
     return true;
 
   // A script may still render the page. If none does, a background image alone is a valid page.
   if (!await waitWithTimeout(waitForContent(), CONTENT_TIMEOUT_MS))
     return [...document.querySelectorAll('body, body *')].some(hasBackgroundImage);
-  await waitWithTimeout(Promise.all([...document.images].map(waitForImage)), LOAD_TIMEOUT_MS);
+  await waitWhileProgressing(Promise.all([...document.images].map(waitForImage)));
   return true;
 }

@@ -68,6 +68,8 @@ export function createPageScaler({ getConfiguration, onTransformChange }: PageSc
     canvasCss = createCanvasCss();
     applyTransform();
     observeMutationsThrottled(updateMarkupSize, DETECTION_INTERVAL_MS);
+    // A slow style sheet can set the size without a mutation.
+    addWindowListener('load', updateMarkupSize);
   }
 
   enforceMetaTag('viewport', VIEWPORT_CONTENT);

@@ -63,14 +63,9 @@ function hasServerDocument(element: HTMLIFrameElement): boolean {
   return element.contentDocument?.location.protocol.startsWith('http') ?? false;
 }
 
-function holdsSecret(url: URL, secret: string | undefined): boolean {
-  const parts = [url.username, url.password, ...url.pathname.split('/'), ...url.searchParams.values()];
-  return secret !== undefined && parts.some(part => part === secret || part === encodeURIComponent(secret) || part.includes(`api-key=${encodeURIComponent(secret)}`));
-}
-
 /** The frame lies outside `body`, so that it keeps playing when the page replaces its content. */
 export function createInlineFrame(options: InlineFrameOptions): InlineFrame {
-  const { secret, postMessage, getConfiguration, getTransform, refreshingImages, onChange } = options;
+  const { postMessage, getConfiguration, getTransform, refreshingImages, onChange } = options;
   const styleSheet = adoptStyleSheet();
   const container = document.createElement(CONTAINER_TAG_NAME);
   let frame: FrameShape | null = null;
@@ -121,7 +116,7 @@ export function createInlineFrame(options: InlineFrameOptions): InlineFrame {
       return;
     const parsedUrl = parseUrl(url);
     const box = getConfiguration().frameBox ?? findNearestBox(origin ?? { x: 0, y: 0 });
-    if (box && parsedUrl && isHttpUrl(parsedUrl) && !holdsSecret(parsedUrl, secret)) {
+    if (box && parsedUrl && isHttpUrl(parsedUrl)) {
       showFrame(parsedUrl, box);
       postMessage({ type: 'frameOpened' });
     }
