@@ -75,9 +75,7 @@ export type Socket = {
 };
 
 export type HttpRequest = {
-  method?: 'GET' | 'POST';
   headers: Record<string, string>;
-  body?: string;
   signal: AbortSignal;
   credentials: 'omit';
   redirect: 'manual';

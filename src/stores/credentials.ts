@@ -4,7 +4,6 @@ import type { Stores } from './stores';
 import type { ServerAccess } from '@/lib/indigo/server-access';
 import type { Unsubscribe } from '@/lib/signal';
 import { z } from 'zod';
-import { getErrorMessage } from '@/lib/get-error-message';
 import { getServerOrigin } from '@/lib/indigo/server-access';
 import { parseJson } from '@/lib/parse-json';
 import { combineSubscriptions } from '@/lib/signal';
@@ -73,7 +72,7 @@ async function readCredential(context: ControllerContext): Promise<ServerAccess 
 
 /** Loads the credential at launch, and retries while secure storage is unavailable. */
 export function createCredentialLoader(context: ControllerContext): Controller {
-  const { credentials, logEvent } = context.stores;
+  const { credentials, logDeviceError } = context.stores;
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
 
   async function loadCredential(): Promise<void> {
@@ -84,7 +83,7 @@ export function createCredentialLoader(context: ControllerContext): Controller {
       credentials.setState(state => ({ isLoaded: true, credential: state.credential ?? credential }));
     }
     catch (error) {
-      logEvent({ code: 'deviceCallFailed', value: getErrorMessage(error) });
+      logDeviceError(error);
       credentials.setState({ isLoaded: true });
       retryTimer = setTimeout(loadCredential, READ_RETRY_DELAY_MS);
     }

@@ -5,6 +5,7 @@ import type { SessionState } from './session-state';
 import type { Settings } from './settings-schema';
 import type { ServerAccess } from '@/lib/indigo/server-access';
 import type { KeyValueStorage } from '@/platform/platform-services';
+import { getErrorMessage } from '@/lib/get-error-message';
 import { redactSecret } from '@/lib/indigo/redact-secret';
 import { appendEvent, eventLogSchema } from './event-log';
 import { createMemoryStore, createPersistedStore } from './persisted-store';
@@ -29,6 +30,8 @@ export type Stores = {
   updateSettings: <Group extends keyof Settings>(group: Group, changes: Partial<Settings[Group]>) => void;
   /** Adds an event to the diagnostics log. The secret is masked in `value`. */
   logEvent: (details: EventDetails) => void;
+  /** Logs the failure of a call to the device. */
+  logDeviceError: (error: unknown) => void;
 };
 
 export function createStores(storage: KeyValueStorage): Stores {
@@ -57,5 +60,6 @@ export function createStores(storage: KeyValueStorage): Stores {
     eventLog,
     updateSettings: (group, changes) => settings.setState(state => ({ [group]: { ...state[group], ...changes } })),
     logEvent,
+    logDeviceError: error => logEvent({ code: 'deviceCallFailed', value: getErrorMessage(error) }),
   };
 }

@@ -1,7 +1,6 @@
 import type { EventVocabulary } from './describe-event';
 import type { ControllerContext } from '@/stores/controller';
 import type { SocketEvent } from '@/stores/event-log';
-import { getErrorMessage } from '@/lib/get-error-message';
 import { redactSecret } from '@/lib/indigo/redact-secret';
 import { getServerOrigin } from '@/lib/indigo/server-access';
 import { describeEvent } from './describe-event';
@@ -44,7 +43,7 @@ export async function shareLog(context: ControllerContext, vocabulary: EventVoca
     return true;
   }
   catch (error) {
-    context.stores.logEvent({ code: 'deviceCallFailed', value: getErrorMessage(error) });
+    context.stores.logDeviceError(error);
     return false;
   }
 }

@@ -1,6 +1,5 @@
 import type { ControllerContext } from '@/stores/controller';
 import { getBackoffDelay } from '@/lib/backoff';
-import { getErrorMessage } from '@/lib/get-error-message';
 
 /** Controls the device's brightness, and remembers the level to hand back. */
 export function createBacklight({ stores, platform }: ControllerContext) {
@@ -10,8 +9,6 @@ export function createBacklight({ stores, platform }: ControllerContext) {
   let isReadingSystemLevel = false;
   let failureCount = 0;
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
-
-  const logFailure = (error: unknown) => stores.logEvent({ code: 'deviceCallFailed', value: getErrorMessage(error) });
 
   async function writeTargetLevel(): Promise<void> {
     clearTimeout(retryTimer);
@@ -23,7 +20,7 @@ export function createBacklight({ stores, platform }: ControllerContext) {
       failureCount = 0;
     }
     catch (error) {
-      logFailure(error);
+      stores.logDeviceError(error);
       if (level === targetLevel) {
         clearTimeout(retryTimer);
         retryTimer = setTimeout(writeTargetLevel, getBackoffDelay(failureCount++));
@@ -38,7 +35,7 @@ export function createBacklight({ stores, platform }: ControllerContext) {
       systemLevel = targetLevel === null ? null : level;
     }
     catch (error) {
-      logFailure(error);
+      stores.logDeviceError(error);
     }
     isReadingSystemLevel = false;
     await writeTargetLevel();
@@ -64,7 +61,7 @@ export function createBacklight({ stores, platform }: ControllerContext) {
         systemLevel = null;
     }
     catch (error) {
-      logFailure(error);
+      stores.logDeviceError(error);
     }
   }
 

@@ -1,10 +1,5 @@
 import type { Controller, ControllerContext } from '@/stores/controller';
-import { getErrorMessage } from '@/lib/get-error-message';
 import { combineSubscriptions } from '@/lib/signal';
-
-function logDeviceError({ stores }: ControllerContext, error: unknown): void {
-  stores.logEvent({ code: 'deviceCallFailed', value: getErrorMessage(error) });
-}
 
 /** Locks the current orientation and stores it. Resolves with false, and stores nothing, when the device refuses. */
 export async function lockCurrentOrientation(context: ControllerContext): Promise<boolean> {
@@ -16,7 +11,7 @@ export async function lockCurrentOrientation(context: ControllerContext): Promis
     return true;
   }
   catch (error) {
-    logDeviceError(context, error);
+    stores.logDeviceError(error);
     return false;
   }
 }
@@ -24,15 +19,14 @@ export async function lockCurrentOrientation(context: ControllerContext): Promis
 /** Keeps the screen awake and applies the rotation lock. */
 export function createDisplayController(context: ControllerContext): Controller {
   const { stores, platform: { appState, keepAwake, orientation } } = context;
-  const logError = (error: unknown) => logDeviceError(context, error);
 
   function applyRotationLock(): void {
     const { lockedOrientation } = stores.settings.getState().display;
-    (lockedOrientation ? orientation.lock(lockedOrientation) : orientation.unlock()).catch(logError);
+    (lockedOrientation ? orientation.lock(lockedOrientation) : orientation.unlock()).catch(stores.logDeviceError);
   }
 
   function applyScreenState(): void {
-    keepAwake.activate().catch(logError);
+    keepAwake.activate().catch(stores.logDeviceError);
     applyRotationLock();
   }
 
@@ -43,7 +37,7 @@ export function createDisplayController(context: ControllerContext): Controller 
         stores.settings.subscribe(settings => settings.display.lockedOrientation, applyRotationLock),
         // On Android both calls fail while the app has no activity, so they are repeated in the foreground.
         appState.onActiveChange(isActive => isActive && applyScreenState()),
-        () => void keepAwake.deactivate().catch(logError),
+        () => void keepAwake.deactivate().catch(stores.logDeviceError),
       ]);
     },
   };

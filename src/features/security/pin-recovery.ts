@@ -4,7 +4,7 @@ import { checkSecret } from '@/lib/indigo/http-client';
 import { getServerOrigin } from '@/lib/indigo/server-access';
 import { getServerAccess, saveServerConnection } from '@/stores/credentials';
 import { NO_FAILED_ATTEMPTS, recordFailedAttempt, refreshLockout } from './lockout';
-import { clearPin, logStorageFailure } from './pin';
+import { clearPin } from './pin';
 
 /** `authDisabled`: the server accepts any secret. */
 type SecretVerdict = 'accepted' | 'authDisabled' | Exclude<FailureReason, 'redirected' | 'pageNotFound'>;
@@ -35,7 +35,7 @@ async function restoreLostSecret(context: ControllerContext, secret: string): Pr
   if (getServerAccess(context.stores))
     return;
   await saveServerConnection(context, { server: context.stores.settings.getState().server }, secret)
-    .catch(error => logStorageFailure(context, error));
+    .catch(context.stores.logDeviceError);
 }
 
 /**

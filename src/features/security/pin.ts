@@ -1,6 +1,5 @@
 import type { ControllerContext } from '@/stores/controller';
 import { z } from 'zod';
-import { getErrorMessage } from '@/lib/get-error-message';
 import { parseJson } from '@/lib/parse-json';
 import { SECURE_STORAGE_KEYS } from '@/stores/credentials';
 import { NO_FAILED_ATTEMPTS, recordFailedAttempt, refreshLockout } from './lockout';
@@ -18,10 +17,6 @@ export type PinVerdict = 'accepted' | 'refused' | 'lockedOut' | 'unreadable';
 
 export function isValidPin(text: string): boolean {
   return pinSchema.safeParse(text).success;
-}
-
-export function logStorageFailure({ stores }: ControllerContext, error: unknown): void {
-  stores.logEvent({ code: 'deviceCallFailed', value: getErrorMessage(error) });
 }
 
 function computeDigest({ platform }: ControllerContext, salt: string, pin: string): Promise<string> {
@@ -49,7 +44,7 @@ export async function loadPinStatus(context: ControllerContext): Promise<PinStat
     return 'set';
   }
   catch (error) {
-    logStorageFailure(context, error);
+    context.stores.logDeviceError(error);
     return 'unreadable';
   }
 }
@@ -72,7 +67,7 @@ export async function verifyPin(context: ControllerContext, pin: string): Promis
     return 'accepted';
   }
   catch (error) {
-    logStorageFailure(context, error);
+    context.stores.logDeviceError(error);
     return 'unreadable';
   }
 }
@@ -90,7 +85,7 @@ export async function savePin(context: ControllerContext, pin: string): Promise<
     return true;
   }
   catch (error) {
-    logStorageFailure(context, error);
+    context.stores.logDeviceError(error);
     return false;
   }
 }
@@ -106,7 +101,7 @@ export async function clearPin(context: ControllerContext): Promise<boolean> {
     return true;
   }
   catch (error) {
-    logStorageFailure(context, error);
+    context.stores.logDeviceError(error);
     return false;
   }
 }

@@ -1,6 +1,5 @@
 import type { PickedFile } from '@/platform/platform-services';
 import type { ControllerContext } from '@/stores/controller';
-import { getErrorMessage } from '@/lib/get-error-message';
 import { splitFileName } from './sound-name';
 
 export const MAX_FILE_SIZE_BYTES = 10 * 1024 * 1024;
@@ -18,7 +17,7 @@ function deleteFile({ stores, platform }: ControllerContext, uri: string): void 
     platform.fileSystem.deleteFile(uri);
   }
   catch (error) {
-    stores.logEvent({ code: 'deviceCallFailed', value: getErrorMessage(error) });
+    stores.logDeviceError(error);
   }
 }
 

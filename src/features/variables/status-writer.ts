@@ -1,7 +1,6 @@
 import type { ServerVariables } from './server-variables';
 import type { StatusRole } from './variable-roles';
 import type { Controller, ControllerContext } from '@/stores/controller';
-import { getErrorMessage } from '@/lib/get-error-message';
 import { combineSubscriptions } from '@/lib/signal';
 import { findRole, getVariableId } from './variable-roles';
 
@@ -23,7 +22,7 @@ export function createStatusWriter({ stores, platform }: ControllerContext, serv
       return level === null ? null : Math.round(level * 100);
     }
     catch (error) {
-      stores.logEvent({ code: 'deviceCallFailed', value: getErrorMessage(error) });
+      stores.logDeviceError(error);
       return null;
     }
   }

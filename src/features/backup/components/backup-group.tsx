@@ -9,13 +9,18 @@ export function BackupGroup({ soundNames }: { soundNames: SoundName[] }) {
   const { t } = useTranslation();
   const context = useAppContext();
 
+  function reportExportFailure(error: unknown): void {
+    context.stores.logDeviceError(error);
+    showToast(t('backup.export.failed'), 'error');
+  }
+
   return (
     <Group label={t('backup.title')} footer={t('backup.footer')} hasIconInset>
       <PressableRow
         leading={<IconTile name="tray-arrow-up" tint="blue" />}
         title={t('backup.export.title')}
         description={t('backup.export.description')}
-        onPress={() => exportBackup(context).catch(() => showToast(t('backup.export.failed'), 'error'))}
+        onPress={() => exportBackup(context).catch(reportExportFailure)}
       />
       <BackupImport soundNames={soundNames}>
         {chooseFile => (

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, Group, showToast, Text } from '@/components/ui';
-import { getErrorMessage } from '@/lib/get-error-message';
 import { useAppContext } from '@/stores/app-context';
 
 const STEP_IDS = {
@@ -32,7 +31,7 @@ function HomeAppButton() {
       await platform.systemSettings.openHomeAppSettings();
     }
     catch (error) {
-      stores.logEvent({ code: 'deviceCallFailed', value: getErrorMessage(error) });
+      stores.logDeviceError(error);
       showToast(t('security.device.homeAppFailed'), 'error');
     }
   }

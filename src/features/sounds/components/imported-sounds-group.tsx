@@ -4,7 +4,6 @@ import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, EmptyState, Group, Notice, showToast } from '@/components/ui';
-import { getErrorMessage } from '@/lib/get-error-message';
 import { useAppContext } from '@/stores/app-context';
 import { importSounds } from '../import-sounds';
 import { ImportedSoundRow } from './imported-sound-row';
@@ -21,7 +20,7 @@ export function ImportedSoundsGroup({ controller, sounds }: { controller: Sounds
       else if (importedCount > 0)
         showToast(t('sounds.imported.success', { count: importedCount }));
     },
-    onError: error => context.stores.logEvent({ code: 'deviceCallFailed', value: getErrorMessage(error) }),
+    onError: context.stores.logDeviceError,
   });
   const failureMessages = result?.failures.map(({ fileName, cause }) => t(`sounds.importFailure.${cause}`, { fileName })) ?? [];
 
