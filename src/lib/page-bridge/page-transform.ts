@@ -1,7 +1,7 @@
 import type { Point, Rectangle, Size } from './geometry';
 
 export const FIT_MODES = ['fit', 'fill', 'none'] as const;
-export type FitMode = (typeof FIT_MODES)[number];
+type FitMode = (typeof FIT_MODES)[number];
 
 export type PageLayout = {
   /** The design size that the owner set. A null dimension uses the detected one. */
