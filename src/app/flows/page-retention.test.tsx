@@ -79,6 +79,14 @@ describe('retained pages', () => {
     expect(getMountedPageIds(app)).toEqual([102]);
   });
 
+  it('drops a hidden page that cannot close its stream', async () => {
+    const app = await renderWithRetainedDefaultPage();
+    await runAndSettle(() => [...app.mountedPages].forEach(page => page.postMessage({ type: 'retentionFailed' })));
+
+    expect(getMountedPageIds(app)).toEqual([102]);
+    expect(app.getVisiblePageId()).toBe(102);
+  });
+
   it('drops a hidden page that stays current by reloading itself', async () => {
     const app = await renderWithRetainedDefaultPage();
     await runAndSettle(() => requireMountedPage(app, 101).postMessage({ type: 'navigate', url: getPageLink(101) }));

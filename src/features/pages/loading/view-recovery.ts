@@ -10,7 +10,7 @@ const PING_INTERVAL_MS = 15_000;
 const STABLE_PERIOD_MS = 4 * MAX_BACKOFF_DELAY_MS;
 
 export type ViewRecovery = Controller & {
-  /** Removes `view`, which holds something other than its page, and keeps a page on the screen. */
+  /** Removes `view`, which can no longer be used, and keeps a page on the screen. */
   discardView: (view: PageView, statusCode?: number) => void;
   handleLoadError: (view: PageView, statusCode?: number) => void;
   handleTermination: (view: PageView) => void;

@@ -59,6 +59,8 @@ export function createViewEvents(context: PagesContext, { navigator, recovery, o
         return handleUrlChange(view, message.url);
       case 'frameBoxMissing':
         return stores.logEvent({ code: 'frameBoxMissing', pageId: view.pageId, value: formatUrlForLog(message.url) });
+      case 'retentionFailed':
+        return view.status === 'retained' ? recovery.discardView(view) : undefined;
       case 'pong':
         return recovery.handlePong(view);
       default:
