@@ -20,7 +20,7 @@ export function CompactInput({ label, isInvalid = false, width = 76, ...inputPro
       {...INPUT_DEFAULTS}
       {...inputProps}
       style={{ width: width * Math.min(fontScale, INPUT_DEFAULTS.maxFontSizeMultiplier) }}
-      className={`min-h-11 rounded-xl border bg-control px-2 py-0 text-center font-inter-semibold text-[15px] text-foreground outline-none ${isInvalid ? 'border-offline' : 'border-transparent focus:border-accent-text'}`}
+      className={`min-h-11 rounded-xl border bg-control px-2 py-0 text-center font-inter-semibold text-[15px] text-foreground outline-0 ${isInvalid ? 'border-offline' : 'border-transparent focus:border-accent-text'}`}
     />
   );
 }

@@ -50,7 +50,7 @@ export function SearchList({ items, selectedIds, onSelect, placeholder }: Search
           returnKeyType="search"
           value={query}
           onChangeText={setQuery}
-          className="min-h-12 min-w-0 flex-1 p-0 font-inter text-[16px] text-foreground outline-none"
+          className="min-h-12 min-w-0 flex-1 p-0 font-inter text-[16px] text-foreground outline-0"
         />
       </View>
       <Card className="flex-1">

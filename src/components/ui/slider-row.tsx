@@ -45,7 +45,7 @@ export function SliderRow({ value, range, step, formatValue, onDrag, onCommit, .
     <Row {...labelProps}>
       <View className="grow basis-60 flex-row items-center gap-2 lg:max-w-76">
         <Slider
-          aria-label={labelProps.title}
+          accessibilityLabel={labelProps.title}
           aria-valuenow={Math.round(((shownValue - range.min) / (range.max - range.min)) * 100)}
           aria-valuetext={formatValue(shownValue)}
           style={{ flex: 1, height: 44 }}

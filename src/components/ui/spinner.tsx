@@ -4,5 +4,5 @@ import { useThemeColor } from './use-theme-color';
 
 export function Spinner({ size = 'small' }: { size?: 'small' | 'large' }) {
   const { t } = useTranslation();
-  return <ActivityIndicator aria-label={t('common.loading')} size={size} color={useThemeColor('muted')} />;
+  return <ActivityIndicator accessibilityLabel={t('common.loading')} size={size} color={useThemeColor('muted')} />;
 }

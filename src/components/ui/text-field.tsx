@@ -57,7 +57,7 @@ export function TextField({ label, error, isInvalid = false, help, trailing, cla
               setIsFocused(false);
               onBlur?.(event);
             }}
-            className="min-h-6 w-full p-0 font-inter text-[16px] text-foreground outline-none"
+            className="min-h-6 w-full p-0 font-inter text-[16px] text-foreground outline-0"
           />
         </Pressable>
         {trailing}
