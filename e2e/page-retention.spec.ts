@@ -1,6 +1,6 @@
 import type { MockServer } from '../dev/mock-server';
 import type { PreviewApp } from './support/preview-app';
-import { PAGE_IDS, VARIABLE_IDS } from '../dev/mock-server';
+import { getDemoPage, PAGE_IDS, VARIABLE_IDS } from '../dev/mock-server';
 import { expect, test } from './support';
 import { tapElement } from './support/page-actions';
 
@@ -21,6 +21,19 @@ for (const markup of ['streaming', 'scriptStreaming'] as const) {
 
       // The visible page has two cameras. With the hidden pages' streams, the host's six connections would be taken.
       await expect.poll(() => [mock.getOpenStreamCount(), mock.getOpenLongPollCount()]).toEqual([2, 3]);
+      await tapElement(app, 'Porch light');
+      await expect.poll(() => mock.getActions().map(action => action.elementName)).toEqual(['Porch light']);
+    });
+
+    test('a page with three streams drops the hidden pages, so that its taps reach the server', async ({ app, mock }) => {
+      const camerasPage = getDemoPage(PAGE_IDS.cameras);
+      const thirdCamera = { kind: 'refreshingImage', camera: 'porch', name: 'Third camera', rect: { x: 600, y: 10, width: 160, height: 90 } } as const;
+      mock.addPage({ ...camerasPage, elements: [...camerasPage.elements, thirdCamera] });
+      await app.openKiosk();
+      await pushPage(app, mock, PAGE_IDS.livingRoom);
+      await pushPage(app, mock, PAGE_IDS.cameras);
+      await expect.poll(() => mock.getOpenStreamCount()).toBe(3);
+
       await tapElement(app, 'Porch light');
       await expect.poll(() => mock.getActions().map(action => action.elementName)).toEqual(['Porch light']);
     });

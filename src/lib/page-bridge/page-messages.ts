@@ -41,6 +41,8 @@ const pageMessageSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('snapshotFailed'), reason: z.string() }),
   /** The retained page has a stream that it cannot close. The app discards the view. */
   z.object({ type: z.literal('retentionFailed') }),
+  /** The page's streams and the retained views' long polls could leave no connection for a tap. */
+  z.object({ type: z.literal('manyStreams') }),
   z.object({ type: z.literal('pong') }),
 ]);
 

@@ -3,12 +3,16 @@ import type { InlineFrame } from './inline-frame';
 import type { RefreshingImages } from './refreshing-images';
 import { enforceMetaTag } from '../dom/meta-tags';
 import { observeMutations } from '../dom/mutations';
+import { isServerUrl } from '../urls';
 import { sandboxEmbeddedFrame, setFrameSuspended } from './embedded-frames';
 import { createInlineFrame } from './inline-frame';
 import { namesArtworkFile } from './refresh-patterns';
 import { detectRefreshingImages } from './refreshing-images';
 import { CAN_CLOSE_IMAGE_STREAMS, setImageSuspended } from './suspend-images';
 import { blockPlayback, setPlayerSuspended } from './suspend-players';
+
+/** A host gets six connections, and each of the three views may hold one with a long poll. */
+const MAX_STREAM_COUNT_WITH_RETAINED_VIEWS = 2;
 
 export type PageMedia = {
   inlineFrame: InlineFrame;
@@ -43,8 +47,17 @@ export function managePageMedia(context: PageContext): PageMedia {
     previousImages = images;
   }
 
+  function reportManyStreams(): void {
+    const streams = [...document.images].filter(image => isServerUrl(image.src) && refreshingImages.mayBeStream(image));
+    // Images that are all unprobed are more likely static.
+    if (new Set(streams.map(image => image.src)).size > MAX_STREAM_COUNT_WITH_RETAINED_VIEWS && streams.some(refreshingImages.isRefreshing))
+      context.postMessage({ type: 'manyStreams' });
+  }
+
   function updateMedia(): void {
     updateImages();
+    if (!isRetained)
+      reportManyStreams();
     for (const player of document.querySelectorAll<HTMLMediaElement>('audio,video'))
       setPlayerSuspended(player, isRetained);
     for (const frame of document.querySelectorAll<HTMLIFrameElement>('body iframe')) {

@@ -13,7 +13,7 @@ const PROBE_INTERVAL_MS = 250;
 
 export type RefreshingImages = {
   isRefreshing: (image: HTMLImageElement) => boolean;
-  /** Whether the image is one endless response, such as MJPEG, or may be: an image on another host cannot be probed. */
+  /** Whether the image is one endless response, such as MJPEG, or may be: no probe has shown that it is static. */
   mayBeStream: (image: HTMLImageElement) => boolean;
   /** Probes the page's images, now and as they are added. Call it after `ready`, which it would delay. */
   startProbing: () => void;
@@ -26,9 +26,12 @@ type ImageKind = 'static' | 'refreshing' | 'stream';
 /** Reads only the response headers, which come from the HTTP cache for a static image. */
 async function probeImageKind(url: string): Promise<ImageKind> {
   const abortController = new AbortController();
-  const request = fetch(url, { cache: 'force-cache', signal: abortController.signal }).catch(() => undefined);
+  const request = fetch(url, { cache: 'force-cache', signal: abortController.signal }).catch(() => null);
   const response = await waitWithTimeout(request, PROBE_TIMEOUT_MS);
   abortController.abort();
+  // The probe of an uncached image times out when streams hold all of the host's connections.
+  if (response === undefined)
+    return 'stream';
   if (!response?.ok)
     return 'static';
   if (response.headers.get('Content-Type')?.startsWith('multipart/'))
@@ -54,6 +57,7 @@ function getSourceChange({ target, attributeName, oldValue, removedNodes, addedN
 export function detectRefreshingImages(onDetect: () => void): RefreshingImages {
   let detections: { pattern: RefreshPattern; kind: ImageKind }[] = [];
   const probedUrls = new Set<string>();
+  const staticUrls = new Set<string>();
   let probeQueue = Promise.resolve();
 
   const getDetectedKind = (url: string) => detections.find(({ pattern }) => matchesRefreshPattern(url, pattern))?.kind;
@@ -66,7 +70,9 @@ export function detectRefreshingImages(onDetect: () => void): RefreshingImages {
   async function probeUrl(url: string): Promise<void> {
     const kind = await probeImageKind(url);
     if (kind !== 'static')
-      addDetection(createRefreshPattern(url), kind);
+      return addDetection(createRefreshPattern(url), kind);
+    staticUrls.add(url);
+    onDetect();
   }
 
   // One request at a time leaves the host's other connections free for taps.
@@ -92,7 +98,7 @@ export function detectRefreshingImages(onDetect: () => void): RefreshingImages {
     isRefreshing: image => getDetectedKind(image.src) !== undefined || hasRefreshKeyword(image.src),
     mayBeStream(image) {
       const kind = getDetectedKind(image.src);
-      return kind ? kind === 'stream' : !isServerUrl(image.src) && mayBeCamera(image);
+      return kind ? kind === 'stream' : !staticUrls.has(image.src) && mayBeCamera(image);
     },
     probeImages,
     startProbing() {

@@ -61,6 +61,8 @@ export function createViewEvents(context: PagesContext, { navigator, recovery, o
         return stores.logEvent({ code: 'frameBoxMissing', pageId: view.pageId, value: formatUrlForLog(message.url) });
       case 'retentionFailed':
         return view.status === 'retained' ? recovery.discardView(view) : undefined;
+      case 'manyStreams':
+        return pageViews.dispatch({ type: 'removeByStatus', status: 'retained' });
       case 'pong':
         return recovery.handlePong(view);
       default:
