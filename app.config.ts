@@ -5,6 +5,7 @@ import { version } from './package.json';
 
 const APPLICATION_ID = 'app.sconce.kiosk';
 const INK_COLOR = '#1B1B1B';
+const HANDLED_CONFIG_CHANGES = ['density', 'fontScale', 'layoutDirection', 'locale', 'navigation'];
 
 const withKioskManifest: ConfigPlugin = config => withAndroidManifest(config, (modConfig) => {
   const { manifest } = modConfig.modResults;
@@ -13,6 +14,11 @@ const withKioskManifest: ConfigPlugin = config => withAndroidManifest(config, (m
   Object.assign(AndroidConfig.Manifest.getMainApplicationOrThrow(modConfig.modResults), {
     property: [{ $: { 'android:name': 'android.window.PROPERTY_COMPAT_ALLOW_RESTRICTED_RESIZABILITY', 'android:value': 'true' } }],
   });
+
+  // expo-speech shuts its engine down for good when the activity is destroyed, so a changed system setting must not recreate it.
+  const activity = AndroidConfig.Manifest.getMainActivityOrThrow(modConfig.modResults);
+  const configChanges = activity.$['android:configChanges']?.split('|') ?? [];
+  activity.$['android:configChanges'] = [...new Set([...configChanges, ...HANDLED_CONFIG_CHANGES])].join('|');
 
   // Linking.sendIntent resolves its intent first, which needs package visibility.
   manifest.queries = [{ intent: [{ action: [{ $: { 'android:name': 'android.settings.HOME_SETTINGS' } }] }] }];

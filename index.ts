@@ -2,7 +2,8 @@ import { registerRootComponent } from 'expo';
 import { createElement } from 'react';
 import { App } from '@/app/app';
 import { createNativePlatform } from '@/platform/native-platform';
+import { NewestRootOnly } from '@/platform/newest-root-only';
 
 const platform = createNativePlatform();
 
-registerRootComponent(() => createElement(App, { platform }));
+registerRootComponent(() => createElement(NewestRootOnly, null, createElement(App, { platform })));

@@ -43,6 +43,7 @@ export function createFakeDevice(server: Pick<FakeIndigo, 'fetch' | 'createWebSo
   const memoryWarnings = createEventSource();
   const uncaughtErrors = createEventSource<unknown>();
   const connectivityChanges = createEventSource<boolean>();
+  const setBrightness = async (level: number): Promise<void> => void (state.brightness = level);
 
   const services = {
     operatingSystem: 'ios' as DeviceServices['operatingSystem'],
@@ -60,7 +61,7 @@ export function createFakeDevice(server: Pick<FakeIndigo, 'fetch' | 'createWebSo
     crypto: { computeSha256: async text => createHash('sha256').update(text).digest('hex'), createRandomId: (): string => randomUUID() },
     appState: { isActive: () => state.isActive, onActiveChange: activeChanges.subscribe, onMemoryWarning: memoryWarnings.subscribe },
     handleUncaughtErrors: uncaughtErrors.subscribe,
-    brightness: { getLevel: async () => state.brightness, setLevel: async level => void (state.brightness = level) },
+    brightness: { getLevel: async () => state.brightness, setLevel: setBrightness, restoreLevel: setBrightness },
     keepAwake: { activate: async () => void (state.isKeptAwake = true), deactivate: async () => void (state.isKeptAwake = false) },
     orientation: {
       getCurrent: async () => state.orientation,

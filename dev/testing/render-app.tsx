@@ -13,7 +13,6 @@ import { FakeIndigo } from '../fakes/fake-indigo';
 import { createTestContext } from './test-context';
 import { createTestWebView } from './test-web-view';
 
-export const PHONE_SIZE = { width: 390, height: 844 };
 export const TABLET_SIZE = { width: 1180, height: 820 };
 
 /** Advances the fake timers, and settles the promises and renders that follow. */

@@ -52,6 +52,16 @@ describe('nativeAudio', () => {
     expect(calls).toEqual(['play at 1']);
   });
 
+  it('rewinds a sound that has ended, which Android reports as not loaded', async () => {
+    const { player, expoPlayer, calls, emitStatus } = createPlayer();
+    emitStatus({ isLoaded: true, duration: 1 });
+    expoPlayer.isLoaded = false;
+
+    await player.play(1);
+
+    expect(calls).toEqual(['seekTo 0', 'play at 1']);
+  });
+
   it('stays silent when it is stopped during the rewind', async () => {
     const { player, calls } = createPlayer();
 

@@ -33,7 +33,8 @@ export const nativeAudio: DeviceServices['audio'] = {
         isPlayRequested = true;
         player.volume = volume;
         // play() does not rewind. A player that has not loaded is at its start, and AVPlayer may never complete its seek.
-        if (player.isLoaded)
+        // On Android, isLoaded is false again after the sound has ended.
+        if (hasReportedLoad || player.isLoaded)
           await player.seekTo(0);
         if (isPlayRequested)
           player.play();

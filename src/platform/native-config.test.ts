@@ -78,6 +78,10 @@ describe('generated Android manifest', () => {
     ]);
   });
 
+  it('keeps its activity when the font size, display size or language changes', () => {
+    expect(application.activity[0].$['android:configChanges'].split('|')).toEqual(expect.arrayContaining(['orientation', 'fontScale', 'density', 'locale']));
+  });
+
   it('can be chosen as the home app', () => {
     const categoryLists = application.activity[0]['intent-filter'].map(filter => filter.category.map(category => category.$['android:name']));
 

@@ -73,11 +73,32 @@ describe('screen', () => {
     expect(Brightness.setBrightnessAsync).toHaveBeenCalledWith(0.3);
   });
 
+  it('restores the level on iOS, and removes the override of the window on Android', async () => {
+    Brightness.setBrightnessAsync.mockClear();
+
+    await platform.brightness.restoreLevel(0.6);
+
+    expect([Brightness.setBrightnessAsync.mock.calls, Brightness.restoreSystemBrightnessAsync.mock.calls])
+      .toEqual(Platform.select({ ios: [[[0.6]], []], android: [[], [[]]] }));
+  });
+
+  it('releases a keep-awake tag from an earlier activity before it takes the lock', async () => {
+    const calls = [];
+    KeepAwake.deactivateKeepAwake.mockImplementationOnce(() => calls.push('deactivate'));
+    KeepAwake.activateKeepAwakeAsync.mockImplementationOnce(() => calls.push('activate'));
+
+    await platform.keepAwake.activate();
+
+    expect(calls).toEqual(['deactivate', 'activate']);
+  });
+
   it('releases the keep-awake lock that it took', async () => {
     await platform.keepAwake.activate();
+    KeepAwake.deactivateKeepAwake.mockClear();
+
     await platform.keepAwake.deactivate();
 
-    expect(KeepAwake.deactivateKeepAwake).toHaveBeenCalledWith(KeepAwake.activateKeepAwakeAsync.mock.lastCall[0]);
+    expect(KeepAwake.deactivateKeepAwake.mock.calls).toEqual([KeepAwake.activateKeepAwakeAsync.mock.lastCall]);
   });
 
   it.each(['PORTRAIT_UP', 'PORTRAIT_DOWN', 'LANDSCAPE_LEFT', 'LANDSCAPE_RIGHT'])('locks the current orientation %s', async (name) => {

@@ -1,7 +1,7 @@
 import type { PlatformServices } from './platform-services';
 import { nativeApplicationVersion } from 'expo-application';
 import { getBatteryLevelAsync } from 'expo-battery';
-import { getBrightnessAsync, setBrightnessAsync } from 'expo-brightness';
+import { getBrightnessAsync, restoreSystemBrightnessAsync, setBrightnessAsync } from 'expo-brightness';
 import { CryptoDigestAlgorithm, digestStringAsync, randomUUID } from 'expo-crypto';
 import { notificationAsync, NotificationFeedbackType, selectionAsync } from 'expo-haptics';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
@@ -36,9 +36,18 @@ export function createNativePlatform(): PlatformServices {
     },
     appState: nativeAppState,
     handleUncaughtErrors: handleNativeUncaughtErrors,
-    brightness: { getLevel: getBrightnessAsync, setLevel: setBrightnessAsync },
+    brightness: {
+      getLevel: getBrightnessAsync,
+      setLevel: setBrightnessAsync,
+      // Android overrides the brightness for one window, whereas iOS changes the device's own level.
+      restoreLevel: level => Platform.OS === 'android' ? restoreSystemBrightnessAsync() : setBrightnessAsync(level),
+    },
     keepAwake: {
-      activate: () => activateKeepAwakeAsync(KEEP_AWAKE_TAG),
+      activate: async () => {
+        // Android sets the window's flag only while no tag is held, and the tag outlives a destroyed activity.
+        await deactivateKeepAwake(KEEP_AWAKE_TAG);
+        await activateKeepAwakeAsync(KEEP_AWAKE_TAG);
+      },
       deactivate: () => deactivateKeepAwake(KEEP_AWAKE_TAG),
     },
     orientation: nativeOrientation,

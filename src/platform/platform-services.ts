@@ -104,6 +104,8 @@ export type DeviceServices = {
   brightness: {
     getLevel: () => Promise<number>;
     setLevel: (level: number) => Promise<void>;
+    /** Returns control to the system. `level` is what `getLevel` gave before the first `setLevel`. */
+    restoreLevel: (level: number) => Promise<void>;
   };
   keepAwake: {
     activate: () => Promise<void>;

@@ -5,7 +5,7 @@ import { FIT_MODES } from '@/lib/page-bridge/page-transform';
 import { PRESS_ANIMATIONS } from '@/lib/page-bridge/press-feedback';
 import { ORIENTATIONS } from '@/platform/platform-services';
 
-export const FIRST_IMPORTED_SOUND_ID = 100;
+const FIRST_IMPORTED_SOUND_ID = 100;
 
 /** The inclusive ranges that the schema, the forms and their error messages share. */
 export const SETTING_RANGES = {

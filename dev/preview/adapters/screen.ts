@@ -10,15 +10,14 @@ export function createBrightness(): DeviceServices['brightness'] {
   shade.style.cssText = 'position:fixed;inset:0;z-index:2147483647;background:black;opacity:0;pointer-events:none';
   document.body.append(shade);
 
-  return {
-    getLevel: async () => deviceOutputs.getState().brightness,
-    setLevel: async (level) => {
-      // The eye barely notices the top of a backlight's range, hence the square.
-      shade.style.opacity = String(MAX_SHADE_OPACITY * (1 - level) ** 2);
-      deviceOutputs.setState({ brightness: level });
-      recordDeviceEvent({ type: 'brightness', value: level });
-    },
-  };
+  async function setLevel(level: number): Promise<void> {
+    // The eye barely notices the top of a backlight's range, hence the square.
+    shade.style.opacity = String(MAX_SHADE_OPACITY * (1 - level) ** 2);
+    deviceOutputs.setState({ brightness: level });
+    recordDeviceEvent({ type: 'brightness', value: level });
+  }
+
+  return { getLevel: async () => deviceOutputs.getState().brightness, setLevel, restoreLevel: setLevel };
 }
 
 export const keepAwake: DeviceServices['keepAwake'] = {

@@ -56,7 +56,7 @@ export function createBacklight({ stores, platform }: ControllerContext) {
     if (!hadControl || systemLevel === null)
       return;
     try {
-      await platform.brightness.setLevel(systemLevel);
+      await platform.brightness.restoreLevel(systemLevel);
       if (targetLevel === null)
         systemLevel = null;
     }

@@ -2,7 +2,7 @@ import type { BrightnessState } from './resolve-brightness';
 import type { DimSchedule } from '@/stores/settings-schema';
 
 /** No platform reports its minimum, and on Android 0 may switch the backlight off. */
-export const MIN_DEVICE_LEVEL = 0.05;
+const MIN_DEVICE_LEVEL = 0.05;
 export const MAX_WAKEABLE_LEVEL = 0.2;
 const MIN_READABLE_LEVEL = 0.5;
 

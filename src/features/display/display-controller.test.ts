@@ -31,6 +31,15 @@ describe('display controller', () => {
     expect(context.device.state.lockedOrientation).toBeNull();
   });
 
+  it('leaves the rotation alone at launch when no lock is set', async () => {
+    const context = await createTestContext();
+    const unlock = jest.spyOn(context.platform.orientation, 'unlock');
+
+    createDisplayController(context).start();
+
+    expect(unlock).not.toHaveBeenCalled();
+  });
+
   it('logs each failed device call', async () => {
     const context = await createTestContext({ settings: { display: { lockedOrientation: 'portraitDown' } } });
     jest.spyOn(context.platform.keepAwake, 'activate').mockRejectedValue(new Error('No activity'));

@@ -27,7 +27,9 @@ export function createDisplayController(context: ControllerContext): Controller 
 
   function applyScreenState(): void {
     keepAwake.activate().catch(stores.logDeviceError);
-    applyRotationLock();
+    // On iOS, unlocking excludes upside-down portrait, which the app supports until then.
+    if (stores.settings.getState().display.lockedOrientation)
+      applyRotationLock();
   }
 
   return {
