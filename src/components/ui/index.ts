@@ -1,6 +1,6 @@
 export { Badge, type BadgeKind } from './badge';
 export { Button, IconButton } from './button';
-export { Card, Group, Separator } from './card';
+export { Card, Group } from './card';
 export { CompactInput } from './compact-input';
 export { ConfirmSheet } from './confirm-sheet';
 export { EmptyState, LoadingState } from './empty-state';

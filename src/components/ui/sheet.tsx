@@ -1,4 +1,4 @@
-import type { BottomSheetBackdropProps, BottomSheetBackgroundProps } from '@gorhom/bottom-sheet';
+import type { BottomSheetBackdropProps, BottomSheetBackgroundProps, BottomSheetScrollViewMethods } from '@gorhom/bottom-sheet';
 import type { ReactNode } from 'react';
 import { BottomSheetBackdrop, BottomSheetModal, BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { useEffect, useRef } from 'react';
@@ -9,6 +9,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './button';
 import { Text } from './text';
 import { useBackButton } from './use-back-button';
+import { useScrollToFocusedInput } from './use-scroll-to-focused-input';
 
 const MAX_SHEET_WIDTH = 560;
 const TOP_MARGIN = 24;
@@ -55,6 +56,8 @@ type SheetProps = {
 export function Sheet({ title, onClose, isFullHeight = false, hasDraft = false, children }: SheetProps) {
   const { t } = useTranslation();
   const modalRef = useRef<BottomSheetModal>(null);
+  const scrollRef = useRef<BottomSheetScrollViewMethods>(null);
+  const contentRef = useRef<View>(null);
   const isMountedRef = useRef(false);
   const insets = useSafeAreaInsets();
   const { width } = useWindowDimensions();
@@ -70,9 +73,10 @@ export function Sheet({ title, onClose, isFullHeight = false, hasDraft = false, 
     };
   }, []);
   useBackButton(onClose);
+  useScrollToFocusedInput(scrollRef, contentRef);
 
   const content = (
-    <View role="dialog" aria-label={title} aria-modal className={`gap-4 px-4 ${isFullHeight ? 'flex-1' : ''}`} style={{ paddingBottom }}>
+    <View ref={contentRef} role="dialog" aria-label={title} aria-modal className={`gap-4 px-4 ${isFullHeight ? 'flex-1' : ''}`} style={{ paddingBottom }}>
       <View className="flex-row items-center gap-3 pl-1">
         <Text role="heading" variant="heading" className="flex-1">{title}</Text>
         <IconButton icon="close" label={t('common.close')} onPress={onClose} hasBackground />
@@ -100,7 +104,7 @@ export function Sheet({ title, onClose, isFullHeight = false, hasDraft = false, 
       // The library also reports the exit animation that follows an unmount.
       onDismiss={() => isMountedRef.current && onClose()}
     >
-      {isFullHeight ? content : <BottomSheetScrollView keyboardShouldPersistTaps="handled">{content}</BottomSheetScrollView>}
+      {isFullHeight ? content : <BottomSheetScrollView ref={scrollRef} keyboardShouldPersistTaps="handled">{content}</BottomSheetScrollView>}
     </BottomSheetModal>
   );
 }

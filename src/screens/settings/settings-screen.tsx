@@ -45,7 +45,8 @@ export function SettingsScreen({ onClose }: { onClose: () => void }) {
               />
             </View>
           )}
-          <Stack.Navigator screenOptions={{ headerShown: false, gestureEnabled: !hasUnsavedChanges }}>
+          {/* On iOS 26, a back swipe from anywhere on the screen would take the drags of sliders. */}
+          <Stack.Navigator screenOptions={{ headerShown: false, gestureEnabled: !hasUnsavedChanges, fullScreenGestureEnabled: false }}>
             {!isWide && (
               <Stack.Screen name="SectionList">
                 {({ navigation }) => (
