@@ -7,6 +7,8 @@ const serverStateSchema = z.object({
   currentPageId: objectIdSchema.nullable(),
   /** The pushed page while it is displayed, which permits it although it is not on the allowlist. */
   lastServerPageId: objectIdSchema.nullable(),
+  /** A pushed page that has not loaded yet. */
+  pendingServerPageId: objectIdSchema.nullable(),
   /** The pushed page was left, and the page variable still holds its ID. */
   isPageClearPending: z.boolean(),
   /** The last value seen of each bound variable, by variable ID. */
@@ -35,6 +37,7 @@ export type RuntimeState = z.infer<typeof runtimeSchema>;
 export const DEFAULT_SERVER_STATE: z.infer<typeof serverStateSchema> = {
   currentPageId: null,
   lastServerPageId: null,
+  pendingServerPageId: null,
   isPageClearPending: false,
   lastVariableValues: {},
   serverBrightness: null,

@@ -47,6 +47,17 @@ describe('saving', () => {
     expect(requireVisiblePage(app).getCommands('captureSnapshot')).toHaveLength(1);
   });
 
+  it('captures a pushed page outside the allowlist only after it has stayed for ten minutes', async () => {
+    const app = await renderPages();
+    await pushPage(app, 104);
+
+    await advanceTime(599_999);
+    expect(requireVisiblePage(app).getCommands('captureSnapshot')).toHaveLength(0);
+
+    await advanceTime(1);
+    expect(requireVisiblePage(app).getCommands('captureSnapshot')).toHaveLength(1);
+  });
+
   it('does not write a second snapshot within ten minutes', async () => {
     const app = await renderPages();
     await postSnapshot(app);
@@ -151,6 +162,16 @@ describe('launch with no server', () => {
     await relaunchOffline(app);
 
     expect(screen.getByText('Waiting for server')).toBeOnTheScreen();
+  });
+
+  it('appears after five seconds when the server is silent', async () => {
+    const onlineApp = await renderPages();
+    await postSnapshot(onlineApp);
+    await onlineApp.relaunch(() => onlineApp.server.mode = 'silent');
+
+    await advanceTime(5000);
+
+    expect(screen.getByTestId('page-snapshot', { includeHiddenElements: true })).toBeTruthy();
   });
 
   it('does not hide that the default page was deleted', async () => {

@@ -22,7 +22,7 @@ export type PagesController = Controller & {
   /** Carries the messages that the controller does not handle itself, such as `press` and `elementPicked`. */
   bridge: VisiblePageBridge;
   showPushedPage: (pageId: number) => void;
-  /** Fires when a touch, the idle return or a new default page leaves the pushed page. */
+  /** Fires when anything but another push leaves the pushed page, or when its load is abandoned. */
   onPushedPageLeft: (listener: (pageId: number) => void) => Unsubscribe;
   /** Reloads the visible page and revalidates its images. */
   reloadPage: () => void;
@@ -36,7 +36,7 @@ export function createPagesController(controllerContext: ControllerContext): Pag
   const { stores } = controllerContext;
   const pageViews = createPageViews(stores);
   const history = createPageHistory(stores);
-  const loader = createPageLoader(controllerContext, pageViews, history.recordPage);
+  const loader = createPageLoader(controllerContext, pageViews, history);
   const context = { ...controllerContext, pageViews, loader };
 
   const navigator = createPageNavigator(context, history);

@@ -1,10 +1,14 @@
 import type { ServerAccess } from './server-access';
 
+export const CONTROL_PAGE_PATH = '/web/controlpage.html';
+/** Indigo's complete device-control UI. */
+export const WEB_UI_PATHS = ['/', '/index.html'];
+
 export type FeedName = 'variable-feed' | 'page-feed';
 
 /** The URL holds the secret, because a page's own requests may copy `api-key` from it. Never log or display it. */
 export function getControlPageUrl({ origin, secret }: ServerAccess, pageId: number): string {
-  return `${origin}/web/controlpage.html?id=${pageId}&api-key=${encodeURIComponent(secret)}`;
+  return `${origin}${CONTROL_PAGE_PATH}?id=${pageId}&api-key=${encodeURIComponent(secret)}`;
 }
 
 export function getVariablesUrl({ origin }: ServerAccess): string {

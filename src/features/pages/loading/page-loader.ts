@@ -1,3 +1,4 @@
+import type { PageHistory } from '../navigation/page-history';
 import type { PageViews } from '../views/page-views';
 import type { PageLoad, PageView } from '../views/reduce-page-views';
 import type { LoadFailureReason, PageRequest } from './page-request';
@@ -15,7 +16,7 @@ import { getRestoreRequest, planNextAttempt } from './page-request';
 const RETRY_DELAY_MS = 10_000;
 
 export type LoadFailure = {
-  reason: LoadFailureReason | 'crashed';
+  reason: LoadFailureReason;
   /** Epoch milliseconds of the next attempt. Null while an attempt is in progress. */
   retryAt: number | null;
 };
@@ -30,9 +31,13 @@ export type PageLoader = {
   requestPage: (request: PageRequest | null) => void;
   /** Attempts the pending request now, or restores the current page if necessary. */
   resumeLoading: () => void;
-  resumeLoadingAfter: (delayMs: number, reason: LoadFailure['reason']) => void;
+  resumeLoadingAfter: (delayMs: number, reason: LoadFailureReason) => void;
   completeLoad: (view: PageView, detectedSize: Size) => void;
   failLoad: (reason: LoadFailureReason) => void;
+  /** Counts a crash against the loading page. The caller removes the views and resumes loading. */
+  recordCrash: () => void;
+  /** Reports the server as unavailable while the load continues, so that an empty screen gives way to the snapshot. */
+  reportStall: () => void;
 };
 
 function createPageLoad({ stores, platform }: ControllerContext, access: ServerAccess, request: PageRequest): PageLoad {
@@ -41,20 +46,22 @@ function createPageLoad({ stores, platform }: ControllerContext, access: ServerA
   return { access, scriptOptions: { token: platform.crypto.createRandomId(), serverOrigin: access.origin, pageId, revalidateImages, configuration } };
 }
 
-export function createPageLoader(context: ControllerContext, pageViews: PageViews, onShown: (request: PageRequest) => void): PageLoader {
+export function createPageLoader(context: ControllerContext, pageViews: PageViews, history: PageHistory): PageLoader {
   const { settings, runtime, session } = context.stores;
   const store = createMemoryStore<{ failure: LoadFailure | null }>({ failure: null });
-  let pendingRequest: PageRequest | null = null;
+  let pendingRequest = history.getPendingPush();
+  let failures = { pageId: 0, count: 0 };
   let isEnabled = false;
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
 
   function completeRequest(request: PageRequest): void {
     pendingRequest = null;
+    failures = { pageId: request.pageId, count: 0 };
     store.setState({ failure: null });
-    onShown(request);
+    history.recordPage(request);
   }
 
-  function resumeLoading(): void {
+  function attemptRequest(): void {
     clearTimeout(retryTimer);
     const access = getServerAccess(context.stores);
     if (!isEnabled || !access)
@@ -74,23 +81,40 @@ export function createPageLoader(context: ControllerContext, pageViews: PageView
       completeRequest(request);
   }
 
-  function resumeLoadingAfter(delayMs: number, reason: LoadFailure['reason']): void {
+  function resumeLoading(): void {
+    attemptRequest();
+    history.recordPendingRequest(pendingRequest);
+  }
+
+  function resumeLoadingAfter(delayMs: number, reason: LoadFailureReason): void {
     clearTimeout(retryTimer);
     retryTimer = setTimeout(resumeLoading, delayMs);
     store.setState({ failure: { reason, retryAt: Date.now() + delayMs } });
   }
 
+  /** Replaces the pending request after the failure of `failedRequest`, and returns whether the next attempt waits. */
+  function recordFailure(failedRequest: PageRequest, reason: LoadFailureReason): boolean {
+    const { pageId, cause } = failedRequest;
+    const isConnected = session.getState().connectionState === 'connected';
+    failures = { pageId, count: (failures.pageId === pageId ? failures.count : 0) + Number(isConnected) };
+    const { request, isDelayed } = planNextAttempt(failedRequest, {
+      reason,
+      defaultPageId: settings.getState().server.defaultPageId,
+      hasVisiblePage: pageViews.getVisibleView() !== undefined,
+      failureCount: failures.count,
+    });
+    pendingRequest = request;
+    // The server cannot repeat the push until its variable is cleared. An unknown page ID stays there for the owner to see.
+    if (cause === 'push' && request === null && reason !== 'notFound')
+      history.pushedPageExits.emit(pageId);
+    return isDelayed;
+  }
+
   function failLoad(reason: LoadFailureReason): void {
     if (!pendingRequest)
       return;
+    const isDelayed = recordFailure(pendingRequest, reason);
     const visibleView = pageViews.getVisibleView();
-    const { request, isDelayed } = planNextAttempt(pendingRequest, {
-      reason,
-      defaultPageId: settings.getState().server.defaultPageId,
-      hasVisiblePage: visibleView !== undefined,
-      isConnected: session.getState().connectionState === 'connected',
-    });
-    pendingRequest = request;
 
     // A delayed attempt after `notFound` means that the default page is gone too.
     const isNoPageLeft = isDelayed && reason === 'notFound';
@@ -116,6 +140,7 @@ export function createPageLoader(context: ControllerContext, pageViews: PageView
     getPendingRequest: () => pendingRequest,
     requestPage: (request) => {
       pendingRequest = request;
+      failures = { ...failures, count: 0 };
       resumeLoading();
     },
     resumeLoading,
@@ -125,7 +150,16 @@ export function createPageLoader(context: ControllerContext, pageViews: PageView
         return;
       pageViews.dispatch({ type: 'ready', key, detectedSize });
       completeRequest(pendingRequest);
+      history.recordPendingRequest(null);
     },
     failLoad,
+    recordCrash: () => {
+      if (pendingRequest && pageViews.getLoadingView())
+        recordFailure(pendingRequest, 'crashed');
+    },
+    reportStall: () => {
+      if (!pageViews.getVisibleView())
+        store.setState(({ failure }) => ({ failure: failure ?? { reason: 'unavailable', retryAt: null } }));
+    },
   };
 }

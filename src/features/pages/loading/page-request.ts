@@ -3,20 +3,18 @@ import type { RuntimeState } from '@/stores/runtime-schema';
 import type { Settings } from '@/stores/settings-schema';
 import { isPagePermitted } from '../page-policy';
 
-/** Some servers answer an unknown page ID with 500, so a request does not repeat it without limit. */
-const MAX_SERVER_ERROR_COUNT = 3;
+/** A page that keeps failing on a connected server must not block the pages that work. */
+const MAX_FAILURE_COUNT = 3;
 
 export type PageRequest = {
   pageId: number;
   /** `restore` is the app's own request, which replaces a missing, stale or forbidden visible page. */
   cause: 'link' | 'back' | 'push' | 'idle' | 'newDefault' | 'restore';
   revalidateImages?: boolean;
-  /** The number of 500 replies while the socket was connected. */
-  serverErrorCount?: number;
 };
 
 /** `unavailable` covers a network error, a timeout and every HTTP error without a reason of its own. */
-export type LoadFailureReason = 'notFound' | 'serverError' | 'unavailable';
+export type LoadFailureReason = 'notFound' | 'serverError' | 'crashed' | 'unavailable';
 
 export function classifyLoadFailure(statusCode: number | undefined): LoadFailureReason {
   if (statusCode === 404)
@@ -38,25 +36,29 @@ type FailureContext = {
   reason: LoadFailureReason;
   defaultPageId: number | null;
   hasVisiblePage: boolean;
-  isConnected: boolean;
+  /** The consecutive failures of this page while the socket was connected. */
+  failureCount: number;
 };
 
-/** A null `request` stands for the result of `getRestoreRequest` at the time of the attempt. */
-export type NextAttempt = { request: PageRequest | null; isDelayed: boolean };
+type NextAttempt = {
+  /** Null stands for the result of `getRestoreRequest` at the time of the attempt. */
+  request: PageRequest | null;
+  isDelayed: boolean;
+};
 
 /** Decides what to load after `request` has failed, and whether to wait first. */
-export function planNextAttempt(request: PageRequest, { reason, defaultPageId, hasVisiblePage, isConnected }: FailureContext): NextAttempt {
+export function planNextAttempt(request: PageRequest, { reason, defaultPageId, hasVisiblePage, failureCount }: FailureContext): NextAttempt {
+  const isAbandoned = reason === 'notFound' || failureCount >= MAX_FAILURE_COUNT;
+
   if (request.cause === 'restore') {
-    const mayBeDeleted = reason === 'notFound' || (reason === 'serverError' && !hasVisiblePage);
-    return mayBeDeleted && defaultPageId !== null && request.pageId !== defaultPageId
+    // Some servers answer an unknown page ID with 500.
+    const prefersDefaultPage = isAbandoned || (reason === 'serverError' && !hasVisiblePage);
+    return prefersDefaultPage && defaultPageId !== null && request.pageId !== defaultPageId
       ? { request: { pageId: defaultPageId, cause: 'restore' }, isDelayed: false }
       : { request: null, isDelayed: true };
   }
 
   // A person taps again and the idle timer fires again, but nothing repeats a push or a change of the default page.
   const isSentOnce = request.cause === 'push' || request.cause === 'newDefault';
-  const serverErrorCount = (request.serverErrorCount ?? 0) + (reason === 'serverError' && isConnected ? 1 : 0);
-  return isSentOnce && reason !== 'notFound' && serverErrorCount < MAX_SERVER_ERROR_COUNT
-    ? { request: { ...request, serverErrorCount }, isDelayed: true }
-    : { request: null, isDelayed: false };
+  return isSentOnce && !isAbandoned ? { request, isDelayed: true } : { request: null, isDelayed: false };
 }

@@ -64,6 +64,7 @@ export function createViewRecovery({ stores, platform, pageViews, loader }: Page
     },
     handleTermination: ({ pageId }) => {
       stores.logEvent({ code: 'pageCrashed', pageId });
+      loader.recordCrash();
       remountViews();
     },
     handlePong: ({ key }) => {

@@ -11,6 +11,11 @@ export function watchLoadTimeout({ stores, pageViews, loader }: PagesContext): U
   let timers: ReturnType<typeof setTimeout>[] = [];
   const clearTimers = () => timers.forEach(timer => clearTimeout(timer));
 
+  function handleStall(): void {
+    pageViews.dispatch({ type: 'removeByStatus', status: 'retained' });
+    loader.reportStall();
+  }
+
   function failLoad(): void {
     stores.logEvent({ code: 'pageLoadTimeout', pageId: pageViews.getLoadingView()?.pageId });
     loader.failLoad('unavailable');
@@ -18,12 +23,8 @@ export function watchLoadTimeout({ stores, pageViews, loader }: PagesContext): U
 
   function restartTimers(loadingKey: string | undefined): void {
     clearTimers();
-    if (loadingKey !== undefined) {
-      timers = [
-        setTimeout(() => pageViews.dispatch({ type: 'removeByStatus', status: 'retained' }), STALL_TIMEOUT_MS),
-        setTimeout(failLoad, LOAD_TIMEOUT_MS),
-      ];
-    }
+    if (loadingKey !== undefined)
+      timers = [setTimeout(handleStall, STALL_TIMEOUT_MS), setTimeout(failLoad, LOAD_TIMEOUT_MS)];
   }
 
   return combineSubscriptions([

@@ -1,11 +1,9 @@
 import type { ServerAccess } from '@/lib/indigo/server-access';
+import { CONTROL_PAGE_PATH, WEB_UI_PATHS } from '@/lib/indigo/indigo-urls';
 import { parseObjectId } from '@/lib/indigo/object-id';
 import { containsSecret } from '../contains-secret';
 import { decodePercentEscapes } from '../decode-percent-escapes';
 
-const CONTROL_PAGE_PATH = '/web/controlpage.html';
-/** Indigo's complete device-control UI. */
-const WEB_UI_PATHS = ['/', '/index.html'];
 const EMPTY_FRAME_URLS = ['about:blank', 'about:srcdoc'];
 
 export type NavigationPolicy = {

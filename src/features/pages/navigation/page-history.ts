@@ -9,6 +9,9 @@ const MAX_HISTORY_LENGTH = 20;
 export type PageHistory = {
   /** Records that the page of `request` is on the screen, also for the next launch. */
   recordPage: (request: PageRequest) => void;
+  /** Persists `request` if it is a push, which the server would not repeat after a relaunch. */
+  recordPendingRequest: (request: PageRequest | null) => void;
+  getPendingPush: () => PageRequest | null;
   /** Returns the previous default or allowed page, or the default page when there is none. */
   getPreviousPageId: () => number | null;
   pushedPageExits: Signal<number>;
@@ -33,11 +36,22 @@ export function createPageHistory({ settings, runtime }: Stores): PageHistory {
     if (cause === 'push') {
       runtime.setState({ currentPageId: pageId, lastServerPageId: pageId });
     }
-    else if (!isSamePage) {
+    else if (!isSamePage || (cause === 'idle' && lastServerPageId !== null)) {
       runtime.setState({ currentPageId: pageId, lastServerPageId: null });
-      if (lastServerPageId !== null && cause !== 'restore')
+      if (lastServerPageId !== null)
         pushedPageExits.emit(lastServerPageId);
     }
+  }
+
+  function recordPendingRequest(request: PageRequest | null): void {
+    const pendingServerPageId = request?.cause === 'push' ? request.pageId : null;
+    if (pendingServerPageId !== runtime.getState().pendingServerPageId)
+      runtime.setState({ pendingServerPageId });
+  }
+
+  function getPendingPush(): PageRequest | null {
+    const { pendingServerPageId } = runtime.getState();
+    return pendingServerPageId === null ? null : { pageId: pendingServerPageId, cause: 'push' };
   }
 
   function getPreviousPageId(): number | null {
@@ -47,5 +61,5 @@ export function createPageHistory({ settings, runtime }: Stores): PageHistory {
       ?? settings.getState().server.defaultPageId;
   }
 
-  return { recordPage, getPreviousPageId, pushedPageExits };
+  return { recordPage, recordPendingRequest, getPendingPush, getPreviousPageId, pushedPageExits };
 }

@@ -6,6 +6,7 @@ import { getServerOrigin } from '@/lib/indigo/server-access';
 import { MAX_SNAPSHOT_BYTES } from '@/lib/page-bridge/page-commands';
 import { combineSubscriptions } from '@/lib/signal';
 import { containsSecret } from '../contains-secret';
+import { getAllowlist } from '../page-policy';
 import { deleteSnapshot, readSnapshotMetadata, writeSnapshot } from './snapshot-storage';
 
 const SNAPSHOT_INTERVAL_MS = 600_000;
@@ -58,7 +59,11 @@ export function recordSnapshots({ stores, platform: { storage }, pageViews }: Pa
 
   return combineSubscriptions([
     bridge.onMessage(handleMessage),
-    stores.session.subscribe(session => session.visiblePage, () => scheduleCapture(CAPTURE_DELAY_MS)),
+    stores.session.subscribe(session => session.visiblePage, (visiblePage) => {
+      // The snapshot of a page outside the allowlist is useless once it is left, so a doorbell's page must not replace a good one.
+      const isAllowed = visiblePage !== null && getAllowlist(stores.settings.getState()).includes(visiblePage.pageId);
+      scheduleCapture(isAllowed ? CAPTURE_DELAY_MS : SNAPSHOT_INTERVAL_MS);
+    }),
     // A reset of the app changes the origin too.
     stores.settings.subscribe(settings => getServerOrigin(settings.server), () => {
       deleteSnapshot(storage);
