@@ -79,3 +79,21 @@ test('lets a graph under /static/ fetch its data from the server', async ({ view
   await view.openContent(`${RECEIVER_SCRIPT}<iframe src="/static/graph.html"></iframe>`);
   await expect.poll(() => view.evaluate('window.frameReport')).toBe('1,2,3');
 });
+
+for (const path of ['/', '/index.html', '/web/controlpage.html?id=103']) {
+  test(`returns an embedded frame to its source when it follows a link to ${path}`, async ({ view }) => {
+    view.proxy.setFile(path.split('?')[0] ?? '', { body: '<button>Toggle</button>' });
+    view.proxy.setFile('/static/graph.html', { body: `<a href="${path}"></a><script>onload = () => parent.loadCount = (parent.loadCount ?? 0) + 1</script>` });
+    await view.openContent('<iframe src="/static/graph.html"></iframe>');
+    await view.waitUntil('window.loadCount');
+    await view.runScript('window.loadCount = 0; document.querySelector("iframe").contentDocument.querySelector("a").click()');
+    await view.waitUntil('window.loadCount === 1');
+    expect(await view.evaluate('document.querySelector("iframe").contentDocument.location.pathname')).toBe('/static/graph.html');
+  });
+}
+
+test('removes an embedded frame whose source is the full Indigo interface', async ({ view }) => {
+  view.proxy.setFile('/index.html', { body: '<button>Toggle</button>' });
+  await view.openContent('<iframe src="/index.html"></iframe>');
+  await expect.poll(() => view.evaluate('document.querySelectorAll("iframe").length')).toBe(0);
+});

@@ -1,4 +1,5 @@
 import type { PageScriptOptions } from '@/lib/page-bridge/page-commands';
+import { CONTROL_PAGE_PATH } from '@/lib/indigo/indigo-urls';
 
 export function parseUrl(url: string, base = document.baseURI): URL | null {
   try {
@@ -11,7 +12,7 @@ export function parseUrl(url: string, base = document.baseURI): URL | null {
 
 export function isRequestedPage(url: URL, { serverOrigin, pageId }: PageScriptOptions): boolean {
   return url.origin === serverOrigin
-    && url.pathname === '/web/controlpage.html'
+    && url.pathname === CONTROL_PAGE_PATH
     && url.searchParams.getAll('id').join() === String(pageId);
 }
 

@@ -1,3 +1,4 @@
+import { CONTROL_PAGE_PATH, WEB_UI_PATHS } from '@/lib/indigo/indigo-urls';
 import { isAttributeOverridden, overrideAttribute, restoreAttribute } from '../dom/attribute-override';
 import { isServerUrl, parseUrl } from '../urls';
 
@@ -10,10 +11,10 @@ export function getSandboxTokens(hasOpaqueOrigin: boolean): string[] {
 }
 
 /** A sandbox applies from the next load. Reinserting the frame starts one, and adds no history entry. */
-function reloadFrame(frame: HTMLIFrameElement, changeFrame: () => void): void {
+function reloadFrame(frame: HTMLIFrameElement, changeFrame?: () => void): void {
   const { parentNode, nextSibling } = frame;
   frame.remove();
-  changeFrame();
+  changeFrame?.();
   parentNode?.insertBefore(frame, nextSibling);
 }
 
@@ -27,12 +28,35 @@ function isPublicServerUrl(url: string): boolean {
   return isServerUrl(url) && (parseUrl(url)?.pathname.startsWith('/public/') ?? false);
 }
 
+function holdsForbiddenDocument(frame: HTMLIFrameElement): boolean {
+  // Only a document on the server's origin is accessible.
+  const location = frame.contentDocument?.location;
+  if (!location || !isServerUrl(location.href))
+    return false;
+  return WEB_UI_PATHS.includes(location.pathname) || (location.pathname === CONTROL_PAGE_PATH && location.href !== frame.src);
+}
+
+/** Android does not ask the app about a frame's navigation, so a frame that reaches Indigo's own pages is sent back to its source. */
+function guardFrameLoads(frame: HTMLIFrameElement): void {
+  let hasPermittedSource = false;
+  frame.addEventListener('load', () => {
+    const isForbidden = holdsForbiddenDocument(frame);
+    if (isForbidden && hasPermittedSource)
+      reloadFrame(frame);
+    else if (isForbidden)
+      frame.remove();
+    hasPermittedSource = !isForbidden;
+  });
+}
+
 const pageSandboxes = new WeakMap<HTMLIFrameElement, string[] | null>();
 
 /** Sandboxes an iframe of the page's own. A stricter sandbox that the page set stays in force. */
 export function sandboxEmbeddedFrame(frame: HTMLIFrameElement): void {
-  if (!pageSandboxes.has(frame))
+  if (!pageSandboxes.has(frame)) {
     pageSandboxes.set(frame, frame.hasAttribute('sandbox') ? [...frame.sandbox] : null);
+    guardFrameLoads(frame);
+  }
   const pageTokens = pageSandboxes.get(frame);
   const sandbox = getSandboxTokens(isPublicServerUrl(frame.src)).filter(token => pageTokens?.includes(token) ?? true).join(' ');
   if (frame.getAttribute('sandbox') === sandbox)
