@@ -70,6 +70,13 @@ describe('credential loader', () => {
     expect(getServerAccess(await launchStores(platform))).toEqual(SAVED_ACCESS);
   });
 
+  it('does not reopen Setup when the runtime data is damaged', async () => {
+    const { platform } = await createTestContext();
+    platform.storage.set('runtime', '{"formatVer');
+
+    expect((await launchStores(platform)).runtime.getState().configured).toBe(true);
+  });
+
   it('deletes the secret and PIN hash that a previous install left in the keychain', async () => {
     const { platform, device } = await createTestContext();
     device.state.secureValues.set('pinHash', 'digest');

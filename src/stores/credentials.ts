@@ -72,7 +72,7 @@ async function readCredential(context: ControllerContext): Promise<ServerAccess 
 
 /** Loads the credential at launch, and retries while secure storage is unavailable. */
 export function createCredentialLoader(context: ControllerContext): Controller {
-  const { credentials, logDeviceError } = context.stores;
+  const { credentials, runtime, logDeviceError } = context.stores;
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
 
   async function loadCredential(): Promise<void> {
@@ -81,6 +81,9 @@ export function createCredentialLoader(context: ControllerContext): Controller {
     try {
       const credential = await readCredential(context);
       credentials.setState(state => ({ isLoaded: true, credential: state.credential ?? credential }));
+      // Damaged runtime data must not reopen Setup, which has no PIN and can use the saved secret.
+      if (getServerAccess(context.stores) && !runtime.getState().configured)
+        runtime.setState({ configured: true });
     }
     catch (error) {
       logDeviceError(error);

@@ -133,6 +133,18 @@ describe('import in Settings', () => {
     expect(readSettings(app)).toEqual(previousSettings);
   });
 
+  it('changes nothing when the sheet is closed while the server is being asked', async () => {
+    const app = await openImportPreview({ settings: { server: { host: 'other.test' } } });
+    const delayBody = () => new Promise(resolve => setTimeout(resolve, 5000, '[]'));
+    jest.spyOn(app.server, 'createReply').mockImplementation(() => ({ status: 200, body: delayBody() }));
+    await submitSecret(FAKE_SERVER.secret);
+
+    await pressButton('Close');
+    await advanceTime(6000);
+
+    expect(readSettings(app).server.host).toBe('other.test');
+  });
+
   it('needs no secret when the panel keeps its server address', async () => {
     const app = await openImportPreview({ settings: { server: { host: 'other.test' } } });
     await pressButton('Import');

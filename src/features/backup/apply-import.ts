@@ -8,12 +8,12 @@ import { saveServerConnection } from '@/stores/credentials';
  * Applies all of `settings` or, when it rejects, none. `secret` is null when the saved secret belongs to `settings.server`.
  * A new secret must be accepted by the server first; otherwise this rejects with an `IndigoError`.
  */
-export async function applyImport(context: ControllerContext, settings: Settings, secret: string | null): Promise<void> {
+export async function applyImport(context: ControllerContext, settings: Settings, { secret, signal }: { secret: string | null; signal: AbortSignal }): Promise<void> {
   if (secret === null) {
     context.stores.settings.setState(settings);
   }
   else {
-    await fetchVariables(context.platform, { origin: getServerOrigin(settings.server), secret });
+    await fetchVariables(context.platform, { origin: getServerOrigin(settings.server), secret }, signal);
     await saveServerConnection(context, { ...settings, server: { ...settings.server, lastVerifiedAt: Date.now() } }, secret);
   }
   context.stores.runtime.setState({ configured: true });

@@ -35,6 +35,16 @@ describe('device brightness', () => {
     expect(panel.getLevel()).toBe(0.3);
   });
 
+  it('does not return to an ended override when the schedule is turned off', async () => {
+    const panel = await startDimming(SCHEDULED);
+    panel.setServerValue(0);
+    await jest.advanceTimersByTimeAsync(8 * 3_600_000);
+
+    panel.stores.updateSettings('dimming', { enabled: false });
+
+    expect(panel.getLevel()).toBe(0.8);
+  });
+
   it('is left alone before Setup is complete', async () => {
     const panel = await startDimming({ runtime: { configured: false } });
     expect(panel.getLevel()).toBe(SYSTEM_BRIGHTNESS);

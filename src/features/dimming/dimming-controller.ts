@@ -70,6 +70,9 @@ export function createDimmingController(context: ControllerContext): DimmingCont
     if (brightness.nextChange && isInControl())
       scheduleTimer = setTimeout(updateBrightness, Math.min(brightness.nextChange.at - Date.now(), CLOCK_CHECK_INTERVAL_MS));
     applyOutput();
+    // An override that a boundary has ended must not return when the owner changes the schedule.
+    if (brightness.source !== 'server' && runtime.getState().serverBrightness)
+      runtime.setState({ serverBrightness: null });
   }
 
   function setAwake(shouldBeAwake: boolean): void {

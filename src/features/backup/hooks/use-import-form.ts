@@ -1,6 +1,7 @@
 import type { Backup } from '../backup-schema';
 import { useForm, useStore } from '@tanstack/react-form';
 import { useMutation } from '@tanstack/react-query';
+import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLocalNetworkRetry } from '@/components/use-local-network-retry';
 import { IndigoError } from '@/lib/indigo/indigo-error';
@@ -22,8 +23,15 @@ export function useImportForm(backup: Backup, onImported: () => void) {
   const plan = planImport(currentSettings, backup, values);
   const isSecretRequired = savedAccess?.origin !== getServerOrigin(plan.settings.server);
 
+  // Closing the sheet cancels the import.
+  const abortControllerRef = useRef<AbortController>(null);
+  useEffect(() => () => abortControllerRef.current?.abort(), []);
+
   const request = useMutation({
-    mutationFn: () => applyImport(context, plan.settings, isSecretRequired ? parseSecret(values.secret) : null),
+    mutationFn: () => {
+      abortControllerRef.current = new AbortController();
+      return applyImport(context, plan.settings, { secret: isSecretRequired ? parseSecret(values.secret) : null, signal: abortControllerRef.current.signal });
+    },
     onSuccess: onImported,
   });
   const failureReason = request.error instanceof IndigoError ? request.error.reason : null;
