@@ -1,5 +1,5 @@
 import { createInstance } from 'i18next';
-import { en } from '@/translations/en';
+import en from '@/translations/en.json';
 
 export const i18n = createInstance({
   lng: 'en',
