@@ -3,9 +3,9 @@ import type { ServerAccess } from '@/lib/indigo/server-access';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getFailureReason } from '@/lib/indigo/indigo-error';
-import { usePagesQuery } from './page-picker-query';
 import { Button, EmptyState, LoadingState, Notice, SearchList, Sheet } from './ui';
 import { useFailureText } from './use-failure-text';
+import { usePagesQuery } from './use-pages-query';
 
 type PagePickerSheetProps = {
   /** May be a server that has not been saved yet. */

@@ -7,9 +7,9 @@ import { useNow } from '@/components/use-now';
 import { formatPercent } from '@/lib/format-percent';
 import { useRuntime, useSettings } from '@/stores/app-context';
 import { listDayLevels } from '../day-levels';
+import { useDimmingSummary } from '../hooks/use-dimming-summary';
 import { createLocalClock } from '../local-clock';
 import { resolveBrightness } from '../resolve-brightness';
-import { useDimmingSummary } from '../use-dimming-summary';
 import { DayChart } from './day-chart';
 
 const REFRESH_INTERVAL_MS = 5000;

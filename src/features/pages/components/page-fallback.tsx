@@ -1,7 +1,7 @@
 import type { PageLoader } from '../loading/page-loader';
 import { View } from 'react-native';
 import { Spinner } from '@/components/ui';
-import { usePageStatus } from '../use-page-status';
+import { usePageStatus } from '../hooks/use-page-status';
 import { OfflineSnapshot } from './offline-snapshot';
 import { StatusScreen } from './status-screen';
 

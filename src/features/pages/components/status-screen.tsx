@@ -1,4 +1,4 @@
-import type { PageStatus } from '../use-page-status';
+import type { PageStatus } from '../hooks/use-page-status';
 import type { IconName } from '@/components/ui';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, useWindowDimensions, View } from 'react-native';

@@ -7,7 +7,7 @@ import { useStore } from 'zustand';
 import { Badge, Button, Card, showToast, Text } from '@/components/ui';
 import { useGetPageName } from '@/components/use-get-page-name';
 import { useServerAccess, useSession, useSettings } from '@/stores/app-context';
-import { usePageStatus } from '../use-page-status';
+import { usePageStatus } from '../hooks/use-page-status';
 import { findViewByStatus } from '../views/reduce-page-views';
 
 function PageDetails({ pageId, detectedSize }: NonNullable<SessionState['visiblePage']>) {

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ConfirmSheet } from '@/components/ui';
 import { useAppContext, useSettings } from '@/stores/app-context';
 import { deleteSound, getSoundUsage } from '../edit-sounds';
-import { useSoundLibrary } from '../use-sound-library';
+import { useSoundLibrary } from '../hooks/use-sound-library';
 
 export function DeleteSoundSheet({ sound, onClose }: { sound: SoundAsset; onClose: () => void }) {
   const { t } = useTranslation();

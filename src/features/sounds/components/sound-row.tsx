@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { IconTile, showToast, Text } from '@/components/ui';
 import { formatDuration } from '../format-duration';
-import { useIsPreviewing } from '../use-is-previewing';
+import { useIsPreviewing } from '../hooks/use-is-previewing';
 
 type SoundRowProps = {
   controller: SoundsController;

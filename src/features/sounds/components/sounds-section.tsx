@@ -2,7 +2,7 @@ import type { SoundsController } from '../sounds-controller';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Group } from '@/components/ui';
-import { useSoundLibrary } from '../use-sound-library';
+import { useSoundLibrary } from '../hooks/use-sound-library';
 import { ImportedSoundsGroup } from './imported-sounds-group';
 import { SoundRow } from './sound-row';
 import { SpeechGroup } from './speech-group';

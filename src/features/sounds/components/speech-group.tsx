@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, Group, TextField } from '@/components/ui';
-import { useIsPreviewing } from '../use-is-previewing';
+import { useIsPreviewing } from '../hooks/use-is-previewing';
 
 const MAX_TEXT_LENGTH = 500;
 

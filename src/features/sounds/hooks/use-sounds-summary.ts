@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useSettings } from '@/stores/app-context';
-import { BUILT_IN_SOUNDS } from './built-in-sounds';
+import { BUILT_IN_SOUNDS } from '../built-in-sounds';
 
 export function useSoundsSummary(): string {
   const { t } = useTranslation();

@@ -1,4 +1,4 @@
-import type { LoadFailure, PageLoader } from './loading/page-loader';
+import type { LoadFailure, PageLoader } from '../loading/page-loader';
 import { useStore } from 'zustand';
 import { useAppContext, useServerAccess, useSettings } from '@/stores/app-context';
 

@@ -1,4 +1,4 @@
-import type { SoundsController } from './sounds-controller';
+import type { SoundsController } from '../sounds-controller';
 import { useStore } from 'zustand';
 
 /** A null `soundId` asks about the speech preview. */

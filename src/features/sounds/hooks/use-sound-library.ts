@@ -1,7 +1,7 @@
-import type { SoundAsset } from './sound-library';
+import type { SoundAsset } from '../sound-library';
 import { useMemo } from 'react';
 import { useAppContext, useSettings } from '@/stores/app-context';
-import { listSounds } from './sound-library';
+import { listSounds } from '../sound-library';
 
 /** Returns the built-in and imported sounds, ordered by ID. */
 export function useSoundLibrary(): SoundAsset[] {
