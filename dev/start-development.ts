@@ -3,6 +3,7 @@ import process from 'node:process';
 import { setTimeout as delay } from 'node:timers/promises';
 import { parseArgs } from 'node:util';
 import { getErrorMessage } from '@/lib/get-error-message';
+import { isHttpUrl } from '@/lib/parse-url';
 import { PAGE_IDS, startMockServer, TEST_SECRET, VARIABLE_IDS } from './mock-server';
 import { spawnExpo } from './preview/expo-cli';
 import { createMetroAppHost, METRO_BUNDLE_PATH } from './preview/server/app-host';
@@ -18,7 +19,7 @@ function getRealServerUrl(): URL | null {
   if (!INDIGO_URL)
     return null;
   const url = URL.parse(INDIGO_URL);
-  if (!url || !['http:', 'https:'].includes(url.protocol))
+  if (!url || !isHttpUrl(url))
     throw new Error('INDIGO_URL must be an http or https URL, such as http://indigo.local:8176.');
   return new URL(url.origin);
 }

@@ -81,7 +81,7 @@ export function createTestWebView(server: FakeIndigo) {
   function TestWebView({ ref, ...props }: PlatformWebViewProps) {
     const [page] = useState(() => new TestPage(props));
     useLayoutEffect(() => page.updateProps(props));
-    useImperativeHandle(ref, () => ({ injectJavaScript: script => page.receiveScript(script), stopLoading: () => {} }), [page]);
+    useImperativeHandle(ref, () => ({ injectJavaScript: script => page.receiveScript(script) }), [page]);
 
     useEffect(() => {
       const abortController = new AbortController();

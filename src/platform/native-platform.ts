@@ -18,7 +18,7 @@ import { NativeTimePicker, uses24HourFormat } from './native-time-picker';
 
 const KEEP_AWAKE_TAG = 'sconce';
 
-/** Haptics are decoration, and most wall tablets have no vibrator. */
+/** Haptics are optional, and most wall tablets have no vibration motor. */
 function ignoreHapticsError(): void {}
 
 /** Also holds the native splash screen until the app hides it. */

@@ -164,7 +164,6 @@ export type DeviceServices = {
 
 export type WebViewHandle = {
   injectJavaScript: (script: string) => void;
-  stopLoading: () => void;
 };
 
 export type PlatformWebViewProps = WebViewProps & { ref?: Ref<WebViewHandle> };

@@ -36,3 +36,9 @@ export function useServerAccess(): ServerAccess | null {
   const subscribe = useCallback((listener: () => void) => onServerAccessChange(stores, listener), [stores]);
   return useSyncExternalStore(subscribe, () => getServerAccess(stores));
 }
+
+/** Whether secure storage has been read and holds no secret for the configured server. */
+export function useIsSecretMissing(): boolean {
+  const isLoaded = useStore(useAppContext().stores.credentials, credentials => credentials.isLoaded);
+  return useServerAccess() === null && isLoaded;
+}

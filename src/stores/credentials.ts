@@ -21,6 +21,11 @@ export function getServerAccess({ settings, credentials }: Stores): ServerAccess
   return credential?.origin === getServerOrigin(settings.getState().server) ? credential : null;
 }
 
+/** Returns the saved secret of any server. It is for masking only: requests use `getServerAccess`. */
+export function getSecretToMask({ credentials }: Stores): string | undefined {
+  return credentials.getState().credential?.secret;
+}
+
 /** Calls `listener` whenever the result of `getServerAccess` changes. */
 export function onServerAccessChange(stores: Stores, listener: (access: ServerAccess | null) => void): Unsubscribe {
   let previousAccess = getServerAccess(stores);

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { truncateCodeUnits } from '@/lib/truncate-code-units';
 
 export const MAX_EVENT_COUNT = 50;
 const MAX_VALUE_LENGTH = 120;
@@ -89,7 +90,7 @@ function isSameEvent(first: EventDetails, second: EventDetails): boolean {
 function truncateValue(value: string): string {
   if (value.length <= MAX_VALUE_LENGTH)
     return value;
-  return `${value.slice(0, MAX_VALUE_LENGTH).replace(/[\uD800-\uDBFF]$/, '')}…`;
+  return `${truncateCodeUnits(value, MAX_VALUE_LENGTH)}…`;
 }
 
 /** Returns `events` with the new event first. A repeat of a recent event replaces it with a higher count. */

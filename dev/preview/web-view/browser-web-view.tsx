@@ -33,7 +33,6 @@ export function BrowserWebView({ ref, ...props }: PlatformWebViewProps) {
 
   useImperativeHandle(ref, () => ({
     injectJavaScript: script => frameRef.current?.sendCommand({ type: 'runScript', script }),
-    stopLoading: () => frameRef.current?.sendCommand({ type: 'stopLoading' }),
   }), []);
 
   return (

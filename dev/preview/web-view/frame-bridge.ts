@@ -88,10 +88,8 @@ function installBridge(previewOrigin: string, statusCode: number): void {
     const command = event.data;
     if (command.type === 'runScript')
       runScript(command.script);
-    else if (command.type === 'navigate')
-      navigateTo(command.targetUrl);
     else
-      window.stop();
+      navigateTo(command.targetUrl);
   });
 }
 

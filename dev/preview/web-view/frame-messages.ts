@@ -31,5 +31,4 @@ export type FrameMessage = FrameEvent & { url: string; title: string };
 /** From the web view to the bridge. */
 export type FrameCommand
   = | { type: 'runScript'; script: string }
-    | { type: 'navigate'; targetUrl: string }
-    | { type: 'stopLoading' };
+    | { type: 'navigate'; targetUrl: string };

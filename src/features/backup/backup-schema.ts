@@ -3,6 +3,7 @@ import { objectIdSchema } from '@/lib/indigo/object-id';
 import { parseHost } from '@/lib/indigo/parse-host';
 import { FORMAT_VERSION } from '@/stores/persisted-store';
 import { settingsSchema } from '@/stores/settings-schema';
+import { listVariableIds } from './variable-ids';
 
 export const BACKUP_FORMAT_NAME = 'sconce-backup';
 
@@ -20,10 +21,7 @@ const backupSettingsSchema = settingsSchema
     sounds: sounds.extend({ imported: z.array(sounds.shape.imported.element.omit({ fileUri: true })) }),
   })
   .refine(({ pages }) => hasUniqueValues(pages.allowedPageIds), { path: ['pages', 'allowedPageIds'] })
-  .refine(
-    ({ variables, statusVariables }) => hasUniqueValues([variables.pageVarId, variables.brightnessVarId, variables.soundVarId, ...Object.values(statusVariables)]),
-    { path: ['variables'] },
-  )
+  .refine(settings => hasUniqueValues(listVariableIds(settings)), { path: ['variables'] })
   .refine(({ dimming }) => dimming.startTime !== dimming.endTime, { path: ['dimming', 'endTime'] })
   .refine(({ display }) => hasUniqueValues(display.frameBoxes.map(box => box.pageId)), { path: ['display', 'frameBoxes'] })
   .refine(({ pressFeedback }) => hasUniqueValues(pressFeedback.overrides.map(override => override.elementId)), { path: ['pressFeedback', 'overrides'] })

@@ -1,20 +1,21 @@
 import type { ControllerContext } from '@/stores/controller';
 import type { Stores } from '@/stores/stores';
 import { redactSecret } from '@/lib/indigo/redact-secret';
+import { getSecretToMask } from '@/stores/credentials';
 import { FORMAT_VERSION } from '@/stores/persisted-store';
 import { BACKUP_FORMAT_NAME } from './backup-schema';
+import { listVariableIds } from './variable-ids';
 
 /** Returns the text of a backup file. The secret and the PIN are not part of the settings, so they cannot be in it. */
 export function serializeBackup(stores: Stores): string {
   const settings = stores.settings.getState();
   const { knownPages, variableNames } = stores.runtime.getState();
   const { lastVerifiedAt, ...server } = settings.server;
-  const { pageVarId, brightnessVarId, soundVarId } = settings.variables;
 
   function collectNames(ids: (number | null)[], findName: (id: number) => string | undefined): Record<string, string> {
     return Object.fromEntries(ids.flatMap((id) => {
       const name = id === null ? undefined : findName(id);
-      return name === undefined ? [] : [[id, redactSecret(name, stores.credentials.getState().credential?.secret)]];
+      return name === undefined ? [] : [[id, redactSecret(name, getSecretToMask(stores))]];
     }));
   }
 
@@ -27,7 +28,7 @@ export function serializeBackup(stores: Stores): string {
       sounds: { ...settings.sounds, imported: settings.sounds.imported.map(({ fileUri, ...sound }) => sound) },
     },
     pageNames: collectNames([server.defaultPageId, ...settings.pages.allowedPageIds], id => knownPages[id]?.name),
-    variableNames: collectNames([pageVarId, brightnessVarId, soundVarId, ...Object.values(settings.statusVariables)], id => variableNames[id]),
+    variableNames: collectNames(listVariableIds(settings), id => variableNames[id]),
   };
   return `${JSON.stringify(backup, null, 2)}\n`;
 }

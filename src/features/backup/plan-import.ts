@@ -3,6 +3,7 @@ import type { SoundMove } from './merge-sounds';
 import type { Settings } from '@/stores/settings-schema';
 import { getServerOrigin } from '@/lib/indigo/server-access';
 import { mergeSounds } from './merge-sounds';
+import { listInputVariableIds } from './variable-ids';
 
 export type ImportOptions = {
   /** Two panels must not write the same status variables, so they are imported only on request. */
@@ -20,7 +21,7 @@ export function planImport(current: Settings, { settings: imported }: Backup, op
     : { ...imported.server, lastVerifiedAt: current.server.lastVerifiedAt };
 
   const isSameServer = getServerOrigin(server) === getServerOrigin(current.server);
-  const inputIds = [imported.variables.pageVarId, imported.variables.brightnessVarId, imported.variables.soundVarId];
+  const inputIds = listInputVariableIds(imported);
   const keepStatusId = (variableId: number | null) => isSameServer && !inputIds.includes(variableId) ? variableId : null;
   const statusVariables = options.includesStatusVariables
     ? imported.statusVariables

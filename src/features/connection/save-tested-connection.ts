@@ -11,7 +11,7 @@ export async function saveTestedConnection(context: ControllerContext, { connect
   const { secret, pageId, ...address } = connection;
   await saveServerConnection(context, { server: { ...address, defaultPageId: pageId, lastVerifiedAt: testedAt } }, secret);
 
-  // The name from the document's title stands in until the page feed lists the page.
+  // The name from the document's title is used until the page feed lists the page.
   if (pageName !== null)
     context.stores.runtime.setState(({ knownPages }) => ({ knownPages: { [pageId]: { name: pageName, size: null }, ...knownPages } }));
   if (pages)

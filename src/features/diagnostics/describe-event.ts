@@ -9,7 +9,7 @@ export type EventVocabulary = {
 
 export type EventDescription = { title: string; description: string };
 
-/** Words `event` for the owner. The translation keys are typed, so an `EventCode` without both texts does not compile. */
+/** Returns the translated texts of an event. The translation keys are typed, so an `EventCode` without both texts does not compile. */
 export function describeEvent({ code, pageId, variableId, value }: SocketEvent, { t, getPageName, getVariableName }: EventVocabulary): EventDescription {
   const options = {
     page: pageId === undefined ? t('diagnostics.unknownPage') : getPageName(pageId),

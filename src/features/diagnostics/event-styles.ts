@@ -1,7 +1,7 @@
 import type { IconName, Tint } from '@/components/ui';
 import type { EventCode } from '@/stores/event-log';
 
-/** `warning` is for events that need no repair: a passing outage, or the navigation guard at work. */
+/** `warning` is for events that need no action: a temporary outage or a blocked link. */
 export type Severity = 'success' | 'info' | 'warning' | 'error';
 
 export const SEVERITY_TINTS: Record<Severity, Tint> = { success: 'green', info: 'violet', warning: 'amber', error: 'red' };

@@ -3,6 +3,7 @@ import type { ControllerContext } from '@/stores/controller';
 import type { SocketEvent } from '@/stores/event-log';
 import { redactSecret } from '@/lib/indigo/redact-secret';
 import { getServerOrigin } from '@/lib/indigo/server-access';
+import { getSecretToMask } from '@/stores/credentials';
 import { describeEvent } from './describe-event';
 
 const LOG_FILE_NAME = 'sconce-log.txt';
@@ -32,7 +33,7 @@ function formatLog({ stores, platform }: ControllerContext, vocabulary: EventVoc
   });
   const text = [header, ...stores.eventLog.getState().events.map(event => formatEvent(event, vocabulary))].join('\n\n');
   // `logEvent` masks only the secret that was loaded at the time, and no page or variable name.
-  return `${redactSecret(text, stores.credentials.getState().credential?.secret)}\n`;
+  return `${redactSecret(text, getSecretToMask(stores))}\n`;
 }
 
 /** Opens the system's share sheet with the log as a text file. Resolves with false when that fails. */

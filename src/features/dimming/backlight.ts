@@ -1,7 +1,7 @@
 import type { ControllerContext } from '@/stores/controller';
 import { getBackoffDelay } from '@/lib/backoff';
 
-/** Controls the device's brightness, and remembers the level to hand back. */
+/** Controls the device's brightness, and keeps the system level for restoring. */
 export function createBacklight({ stores, platform }: ControllerContext) {
   let targetLevel: number | null = null;
   /** The level from before the app took control. It is kept until it has been restored. */

@@ -25,7 +25,7 @@ async function startPages(settings?: TestSetup['settings']) {
   /** Returns the mock that receives the scripts for `view`. */
   function attachWebView(view: PageView | undefined) {
     const injectJavaScript = jest.fn<void, [string]>();
-    pageViews.attachHandle(view?.key ?? '', { injectJavaScript, stopLoading: () => {} });
+    pageViews.attachHandle(view?.key ?? '', { injectJavaScript });
     return injectJavaScript;
   }
 

@@ -5,7 +5,7 @@ const KEY_SIZE = { min: 44, max: 76 };
 const ROW_COUNT = 4;
 const ROW_GAP_RATIO = 0.2;
 const COLUMN_GAP_RATIO = 0.3;
-/** A lower area puts the keypad beside the heading, if it is wide enough. */
+/** An area of less height puts the keypad beside the heading, if it is wide enough. */
 const MIN_STACKED_HEIGHT = 600;
 const MIN_SIDE_BY_SIDE_WIDTH = 480;
 

@@ -7,27 +7,27 @@ import { NO_FAILED_ATTEMPTS, recordFailedAttempt, refreshLockout } from './locko
 import { clearPin } from './pin';
 
 /** `authDisabled`: the server accepts any secret. */
-type SecretVerdict = 'accepted' | 'authDisabled' | Exclude<FailureReason, 'redirected' | 'pageNotFound'>;
+type SecretCheckResult = 'accepted' | 'authDisabled' | Exclude<FailureReason, 'redirected' | 'pageNotFound'>;
 
 export type RecoveryResult
   = | { isAccepted: true; isPinCleared: boolean }
-    | { isAccepted: false; reason: 'lockedOut' | Exclude<SecretVerdict, 'accepted'> };
+    | { isAccepted: false; reason: 'lockedOut' | Exclude<SecretCheckResult, 'accepted'> };
 
-async function submitToServer({ stores, platform }: ControllerContext, secret: string): Promise<SecretVerdict> {
-  const verdict = await checkSecret(platform, { origin: getServerOrigin(stores.settings.getState().server), secret });
-  return verdict === 'redirected' || verdict === 'pageNotFound' ? 'unexpectedReply' : verdict;
+async function submitToServer({ stores, platform }: ControllerContext, secret: string): Promise<SecretCheckResult> {
+  const result = await checkSecret(platform, { origin: getServerOrigin(stores.settings.getState().server), secret });
+  return result === 'redirected' || result === 'pageNotFound' ? 'unexpectedReply' : result;
 }
 
-async function verifySecret(context: ControllerContext, secret: string): Promise<SecretVerdict> {
-  const verdict = await submitToServer(context, secret);
-  if (verdict !== 'accepted' || secret === getServerAccess(context.stores)?.secret)
-    return verdict;
+async function verifySecret(context: ControllerContext, secret: string): Promise<SecretCheckResult> {
+  const result = await submitToServer(context, secret);
+  if (result !== 'accepted' || secret === getServerAccess(context.stores)?.secret)
+    return result;
 
   // Acceptance proves nothing unless the server also refuses a random secret.
-  const controlVerdict = await submitToServer(context, context.platform.crypto.createRandomId());
-  if (controlVerdict === 'authRefused')
+  const randomSecretResult = await submitToServer(context, context.platform.crypto.createRandomId());
+  if (randomSecretResult === 'authRefused')
     return 'accepted';
-  return controlVerdict === 'accepted' ? 'authDisabled' : controlVerdict;
+  return randomSecretResult === 'accepted' ? 'authDisabled' : randomSecretResult;
 }
 
 /** A failure leaves the secret missing, which Settings then reports. */
@@ -40,18 +40,18 @@ async function restoreLostSecret(context: ControllerContext, secret: string): Pr
 
 /**
  * Clears the PIN when the configured server accepts `secret`. Only a wrong secret counts as a failed attempt.
- * An accepted secret admits the owner even when the PIN cannot be cleared, so that broken secure storage is not a permanent lockout.
+ * An accepted secret opens Settings even when the PIN cannot be cleared, so that broken secure storage is not a permanent lockout.
  */
 export async function recoverAccess(context: ControllerContext, secret: string): Promise<RecoveryResult> {
   const { runtime } = context.stores;
   if (refreshLockout(runtime) > 0)
     return { isAccepted: false, reason: 'lockedOut' };
 
-  const verdict = await verifySecret(context, secret);
-  if (verdict === 'authRefused' || verdict === 'authDisabled')
+  const result = await verifySecret(context, secret);
+  if (result === 'authRefused' || result === 'authDisabled')
     recordFailedAttempt(runtime);
-  if (verdict !== 'accepted')
-    return { isAccepted: false, reason: verdict };
+  if (result !== 'accepted')
+    return { isAccepted: false, reason: result };
 
   runtime.setState(NO_FAILED_ATTEMPTS);
   await restoreLostSecret(context, secret);

@@ -13,7 +13,7 @@ type PinHash = z.infer<typeof pinHashSchema>;
 
 /** `unreadable`: a PIN is or may be set, and secure storage does not return it. */
 export type PinStatus = 'notSet' | 'set' | 'unreadable';
-export type PinVerdict = 'accepted' | 'refused' | 'lockedOut' | 'unreadable';
+export type PinCheckResult = 'accepted' | 'refused' | 'lockedOut' | 'unreadable';
 
 export function isValidPin(text: string): boolean {
   return pinSchema.safeParse(text).success;
@@ -50,7 +50,7 @@ export async function loadPinStatus(context: ControllerContext): Promise<PinStat
 }
 
 /** Only `refused` counts as a failed attempt. */
-export async function verifyPin(context: ControllerContext, pin: string): Promise<PinVerdict> {
+export async function verifyPin(context: ControllerContext, pin: string): Promise<PinCheckResult> {
   const { runtime } = context.stores;
   if (refreshLockout(runtime) > 0)
     return 'lockedOut';

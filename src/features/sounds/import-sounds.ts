@@ -20,7 +20,7 @@ function replaceSoundFile(context: ControllerContext, soundId: number, storedFil
   const { imported } = context.stores.settings.getState().sounds;
   const previousSound = imported.find(sound => sound.id === soundId);
   context.stores.updateSettings('sounds', { imported: imported.map(sound => sound === previousSound ? { ...sound, ...storedFile } : sound) });
-  // When the sound was deleted during the import, it is the new file that has no owner.
+  // When the sound was deleted during the import, the new file is the unused one.
   deleteSoundFile(context, (previousSound ?? storedFile).fileUri);
 }
 

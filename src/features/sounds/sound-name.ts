@@ -1,3 +1,4 @@
+import { truncateCodeUnits } from '@/lib/truncate-code-units';
 import { SETTING_RANGES } from '@/stores/settings-schema';
 
 /** `extension` is in lower case, without its dot. */
@@ -12,5 +13,5 @@ export function splitFileName(fileName: string): { baseName: string; extension: 
 export function createSoundName(fileName: string): string {
   // Apple's file systems report accents as separate combining characters.
   const name = (splitFileName(fileName).baseName.trim() || fileName.trim()).normalize('NFC');
-  return name.slice(0, SETTING_RANGES.soundNameLength.max).replace(/[\uD800-\uDBFF]$/, '').trimEnd();
+  return truncateCodeUnits(name, SETTING_RANGES.soundNameLength.max).trimEnd();
 }

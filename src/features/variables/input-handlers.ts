@@ -3,6 +3,7 @@ import type { InputRole } from './variable-roles';
 import type { EventCode } from '@/stores/event-log';
 import type { Stores } from '@/stores/stores';
 import { redactSecret } from '@/lib/indigo/redact-secret';
+import { getSecretToMask } from '@/stores/credentials';
 import { createExcerpt } from './create-excerpt';
 import { isEmptyValue, parseBrightness, parsePageId, parseSoundCommand } from './parse-values';
 import { isClearedAfterUse } from './variable-roles';
@@ -29,7 +30,6 @@ type InputHandlers = {
 /** Applies the values of the page, brightness and sound variables, and clears them after use. */
 export function createInputHandlers(stores: Stores, serverVariables: ServerVariables, actions: InputActions): InputHandlers {
   const { settings, runtime } = stores;
-  const getSecret = () => stores.credentials.getState().credential?.secret;
 
   function clearAfterUse(role: InputRole, variableId: number): void {
     if (isClearedAfterUse(settings.getState(), role))
@@ -67,7 +67,7 @@ export function createInputHandlers(stores: Stores, serverVariables: ServerVaria
 
   const handleSoundValue: RoleHandler = ({ variableId, value, isLive }) => {
     // A speech engine can send its text to an online service.
-    const command = parseSoundCommand(redactSecret(value, getSecret()));
+    const command = parseSoundCommand(redactSecret(value, getSecretToMask(stores)));
     if (command === null)
       return isEmptyValue(value) ? null : 'valueIgnored';
     if (command.type === 'sound' && !actions.hasSound(command.soundId))
@@ -84,7 +84,7 @@ export function createInputHandlers(stores: Stores, serverVariables: ServerVaria
 
   function handleReading(role: InputRole, reading: Reading): void {
     const { variableId } = reading;
-    const excerpt = createExcerpt(reading.value, getSecret());
+    const excerpt = createExcerpt(reading.value, getSecretToMask(stores));
     const isChanged = excerpt !== (runtime.getState().lastVariableValues[variableId] ?? '');
     const code = roleHandlers[role]({ ...reading, isChanged });
     if (!isChanged)

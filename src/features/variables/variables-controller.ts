@@ -7,6 +7,7 @@ import type { Store } from '@/stores/persisted-store';
 import type { Settings } from '@/stores/settings-schema';
 import { shallow } from 'zustand/shallow';
 import { combineSubscriptions } from '@/lib/signal';
+import { getSecretToMask } from '@/stores/credentials';
 import { createMemoryStore } from '@/stores/persisted-store';
 import { createExcerpt } from './create-excerpt';
 import { createInputHandlers } from './input-handlers';
@@ -42,7 +43,7 @@ export function createVariablesController(context: ControllerContext, dependenci
 
   function saveVariableNames(): void {
     const savedNames = stores.runtime.getState().variableNames;
-    const secret = stores.credentials.getState().credential?.secret;
+    const secret = getSecretToMask(stores);
     const variableNames: Record<string, string> = {};
     for (const variableId of getBoundVariableIds(stores.settings.getState())) {
       const lookup = findVariable(variableId);

@@ -3,6 +3,8 @@ import type { ServerAccess } from './server-access';
 export const CONTROL_PAGE_PATH = '/web/controlpage.html';
 /** Indigo's complete device-control UI. */
 export const WEB_UI_PATHS = ['/', '/index.html'];
+/** The owner's files that Indigo serves without authentication. */
+export const PUBLIC_PATH_PREFIX = '/public/';
 
 export type FeedName = 'variable-feed' | 'page-feed';
 

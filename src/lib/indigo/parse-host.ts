@@ -1,3 +1,4 @@
+import { parseUrl } from '@/lib/parse-url';
 import { trimInput } from './trim-input';
 
 const MAX_HOST_NAME_LENGTH = 253;
@@ -15,12 +16,7 @@ function parseIpv4Address(text: string): string | null {
 function parseIpv6Address(text: string): string | null {
   if (!/^[\da-f:.]+$/.test(text))
     return null;
-  try {
-    return new URL(`http://[${text}]`).hostname.slice(1, -1);
-  }
-  catch {
-    return null;
-  }
+  return parseUrl(`http://[${text}]`)?.hostname.slice(1, -1) ?? null;
 }
 
 /**

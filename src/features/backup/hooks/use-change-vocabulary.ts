@@ -3,7 +3,7 @@ import type { ChangeVocabulary } from '../describe-changes';
 import { useTranslation } from 'react-i18next';
 import { useFormatTimeOfDay } from '@/components/use-format-time';
 import { useGetPageName } from '@/components/use-get-page-name';
-import { useRuntime } from '@/stores/app-context';
+import { useGetVariableName } from '@/components/use-get-variable-name';
 
 export type SoundName = { id: number; name: string };
 
@@ -11,12 +11,12 @@ export type SoundName = { id: number; name: string };
 export function useChangeVocabulary(backup: Backup, soundNames: SoundName[]): ChangeVocabulary {
   const { t } = useTranslation();
   const getKnownPageName = useGetPageName();
-  const variableNames = useRuntime(runtime => runtime.variableNames);
+  const getKnownVariableName = useGetVariableName();
   return {
     t,
     formatTimeOfDay: useFormatTimeOfDay(),
     getPageName: id => backup.pageNames[id] ?? getKnownPageName(id),
-    getVariableName: id => backup.variableNames[id] ?? variableNames[id] ?? t('common.variableById', { id }),
+    getVariableName: id => backup.variableNames[id] ?? getKnownVariableName(id),
     getSoundName: (id, settings) => [...settings.sounds.imported, ...soundNames].find(sound => sound.id === id)?.name ?? String(id),
   };
 }

@@ -1,6 +1,6 @@
 import type { LoadFailure, PageLoader } from '../loading/page-loader';
 import { useStore } from 'zustand';
-import { useAppContext, useServerAccess, useSettings } from '@/stores/app-context';
+import { useIsSecretMissing, useSettings } from '@/stores/app-context';
 
 /** Why no live page is on the screen. */
 export type PageStatus = {
@@ -10,12 +10,11 @@ export type PageStatus = {
 };
 
 export function usePageStatus(loader: PageLoader): PageStatus {
-  const isCredentialLoaded = useStore(useAppContext().stores.credentials, state => state.isLoaded);
-  const access = useServerAccess();
+  const isSecretMissing = useIsSecretMissing();
   const defaultPageId = useSettings(settings => settings.server.defaultPageId);
   const failure = useStore(loader.store, state => state.failure);
 
-  if (isCredentialLoaded && !access)
+  if (isSecretMissing)
     return { kind: 'secretMissing' };
   if (defaultPageId === null)
     return { kind: 'defaultPageMissing' };

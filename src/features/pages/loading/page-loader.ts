@@ -36,7 +36,7 @@ export type PageLoader = {
   failLoad: (reason: LoadFailureReason) => void;
   /** Counts a crash against the loading page. The caller removes the views and resumes loading. */
   recordCrash: () => void;
-  /** Reports the server as unavailable while the load continues, so that an empty screen gives way to the snapshot. */
+  /** Reports the server as unavailable while the load continues, so that the snapshot replaces an empty screen. */
   reportStall: () => void;
 };
 

@@ -1,6 +1,7 @@
 import type { ServerAccess } from '@/lib/indigo/server-access';
-import { CONTROL_PAGE_PATH, WEB_UI_PATHS } from '@/lib/indigo/indigo-urls';
+import { CONTROL_PAGE_PATH, PUBLIC_PATH_PREFIX, WEB_UI_PATHS } from '@/lib/indigo/indigo-urls';
 import { parseObjectId } from '@/lib/indigo/object-id';
+import { isHttpUrl, parseUrl } from '@/lib/parse-url';
 import { containsSecret } from '../contains-secret';
 import { decodePercentEscapes } from '../decode-percent-escapes';
 
@@ -18,18 +19,9 @@ export type NavigationDecision
     | { type: 'blockPage'; pageId: number }
     | { type: 'blockUrl' };
 
-function parseUrl(text: string): URL | null {
-  try {
-    return new URL(text);
-  }
-  catch {
-    return null;
-  }
-}
-
 function parseHttpUrl(text: string): URL | null {
   const url = parseUrl(text);
-  return url?.protocol === 'http:' || url?.protocol === 'https:' ? url : null;
+  return url && isHttpUrl(url) ? url : null;
 }
 
 function hasCredentials(url: URL): boolean {
@@ -38,7 +30,7 @@ function hasCredentials(url: URL): boolean {
 
 /** The URL parser resolves plain dot segments. A server may also resolve those that hide behind an encoded slash. */
 function isPublicPath(pathname: string): boolean {
-  return pathname.startsWith('/public/') && !/[/\\]\.\.(?:[/\\;]|$)/.test(decodePercentEscapes(pathname));
+  return pathname.startsWith(PUBLIC_PATH_PREFIX) && !/[/\\]\.\.(?:[/\\;]|$)/.test(decodePercentEscapes(pathname));
 }
 
 /** Returns the ID of the control page that `urlText` addresses on `serverOrigin`, or null for any other or ambiguous URL. */

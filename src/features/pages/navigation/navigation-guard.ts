@@ -10,7 +10,7 @@ export type LoadRequest = { url: string; isTopFrame?: boolean };
 export type NavigationGuard = {
   /** Acts on a navigation to `url` that the page script or the web view has cancelled. */
   handleNavigation: (view: PageView, url: string) => void;
-  /** Answers the web view's question. It is synchronous, since Android allows the load after 250 ms. */
+  /** Implements `onShouldStartLoadWithRequest`. It is synchronous, since Android allows the load after 250 ms. */
   shouldStartLoad: (view: PageView, request: LoadRequest) => boolean;
   /** Whether `view` may hold the document at `url`. Any other document is logged. */
   checkDocument: (view: PageView, url: string) => boolean;
