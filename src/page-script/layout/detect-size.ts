@@ -37,12 +37,11 @@ function getUntiledBackgroundUrl(element: Element): string | undefined {
 export async function detectSize(): Promise<Size | null> {
   if (!document.body)
     return null;
-  const containers = [document.body, ...findWrappers()];
-  const declaredSize = containers.map(getDeclaredSize).find(Boolean);
+  const declaredSize = getDeclaredSize(document.body) ?? findWrappers().map(getDeclaredSize).find(Boolean);
   if (declaredSize)
     return declaredSize;
 
-  const backgroundUrl = [...containers, document.documentElement].map(getUntiledBackgroundUrl).find(Boolean);
+  const backgroundUrl = [document.body, ...findWrappers(), document.documentElement].map(getUntiledBackgroundUrl).find(Boolean);
   const image = backgroundUrl ? await loadImage(backgroundUrl) : null;
   return image?.naturalWidth ? { width: image.naturalWidth, height: image.naturalHeight } : null;
 }

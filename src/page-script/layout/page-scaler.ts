@@ -69,7 +69,8 @@ export function createPageScaler({ getConfiguration, onTransformChange }: PageSc
     applyTransform();
     observeMutationsThrottled(updateMarkupSize, DETECTION_INTERVAL_MS);
     // A slow style sheet can set the size without a mutation.
-    addWindowListener('load', updateMarkupSize);
+    if (document.readyState !== 'complete')
+      addWindowListener('load', updateMarkupSize);
   }
 
   enforceMetaTag('viewport', VIEWPORT_CONTENT);

@@ -48,7 +48,7 @@ export function managePageMedia(context: PageContext): PageMedia {
   }
 
   function reportManyStreams(): void {
-    const streams = [...document.images].filter(image => isServerUrl(image.src) && refreshingImages.mayBeStream(image));
+    const streams = [...document.images].filter(image => refreshingImages.mayBeStream(image) && isServerUrl(image.src));
     // Images that are all unprobed are more likely static.
     if (new Set(streams.map(image => image.src)).size > MAX_STREAM_COUNT_WITH_RETAINED_VIEWS && streams.some(refreshingImages.isRefreshing))
       context.postMessage({ type: 'manyStreams' });

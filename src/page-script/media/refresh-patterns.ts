@@ -1,7 +1,8 @@
 /** The URLs of one refreshing image: those with this `path` and all of these `parameters` (`name=value`). */
 export type RefreshPattern = { path: string; parameters: string[] };
 
-const ARTWORK_FILE_PATTERN = /[^/=]*\.(?:a?png|gif|svg|webp)\b/gi;
+const ARTWORK_EXTENSION_PATTERN = /\.(?:a?png|gif|svg|webp)\b/i;
+const ARTWORK_FILE_PATTERN = new RegExp(`[^/=]*${ARTWORK_EXTENSION_PATTERN.source}`, 'gi');
 const REFRESH_KEYWORD_PATTERN = /refresh|mjpe?g|stream|snapshot/i;
 /** A timestamp or a random number. A shorter number is more likely a state, such as a brightness. */
 const CACHE_BUSTER_PATTERN = /(?:^|=)[\d.]{6,}$/;
@@ -30,11 +31,14 @@ export function findReloadPattern(previousUrl: string, nextUrl: string): Refresh
 
 /** Whether `url` names a file in a format that page artwork uses and cameras do not. */
 export function namesArtworkFile(url: string): boolean {
-  return url.search(ARTWORK_FILE_PATTERN) >= 0;
+  return ARTWORK_EXTENSION_PATTERN.test(url);
 }
 
 /** Ignores the host, the secret and artwork names such as `Refresh.png`. */
 export function hasRefreshKeyword(url: string): boolean {
+  // This runs for every image after each change to the DOM, and nearly all end here.
+  if (!url.startsWith('http') || !REFRESH_KEYWORD_PATTERN.test(url))
+    return false;
   const text = url.replace(/^https?:\/\/[^/]*/, '').replace(/api-key=[^&]*/, '').replace(ARTWORK_FILE_PATTERN, '');
-  return url.startsWith('http') && REFRESH_KEYWORD_PATTERN.test(text);
+  return REFRESH_KEYWORD_PATTERN.test(text);
 }

@@ -39,9 +39,14 @@ async function probeImageKind(url: string): Promise<ImageKind> {
   return response.headers.get('Cache-Control')?.includes('no-store') ? 'refreshing' : 'static';
 }
 
+function isIcon(image: HTMLImageElement): boolean {
+  return image.complete && Math.min(image.width, image.height) < MIN_CAMERA_SIZE;
+}
+
 function mayBeCamera(image: HTMLImageElement): boolean {
-  const isIcon = image.complete && Math.min(image.width, image.height) < MIN_CAMERA_SIZE;
-  return image.src.startsWith('http') && (hasRefreshKeyword(image.src) || !namesArtworkFile(image.src)) && !isIcon;
+  const { src } = image;
+  // The size is tested last, since reading it forces a layout.
+  return src.startsWith('http') && (hasRefreshKeyword(src) || !namesArtworkFile(src)) && !isIcon(image);
 }
 
 /** Returns the previous and the next URL if `record` changes an image's source or swaps one image for another. */
@@ -79,7 +84,7 @@ export function detectRefreshingImages(onDetect: () => void): RefreshingImages {
   function probeImages(): Promise<void> {
     for (const image of document.images) {
       const url = image.src;
-      if (probedUrls.size < MAX_PROBED_URL_COUNT && !probedUrls.has(url) && !getDetectedKind(url) && isServerUrl(url) && mayBeCamera(image)) {
+      if (probedUrls.size < MAX_PROBED_URL_COUNT && !probedUrls.has(url) && !getDetectedKind(url) && mayBeCamera(image) && isServerUrl(url)) {
         probedUrls.add(url);
         probeQueue = probeQueue.then(() => probeUrl(url));
       }
