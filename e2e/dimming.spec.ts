@@ -1,8 +1,10 @@
 import type { Page } from '@playwright/test';
 import type { PreviewApp } from './support/preview-app';
 import { PNG } from 'pngjs';
+import { getCenter } from '@/lib/page-bridge/geometry';
 import { DEVICE_IDS, VARIABLE_IDS } from '../dev/mock-server';
 import { expect, test } from './support';
+import { getPageElement, measureOnScreen } from './support/page-elements';
 
 test.use({ timezoneId: 'Europe/Berlin' });
 
@@ -14,13 +16,6 @@ async function measureMeanPixelValue(page: Page): Promise<number> {
   const { data } = PNG.sync.read(await page.screenshot());
   const greenValues = data.filter((_value, index) => index % 4 === 1);
   return greenValues.reduce((sum, value) => sum + value, 0) / greenValues.length;
-}
-
-async function getControlCenter(app: PreviewApp, altText: string): Promise<{ x: number; y: number }> {
-  const box = await app.getVisiblePage().getByAltText(altText, { exact: true }).boundingBox();
-  if (!box)
-    throw new Error(`The control "${altText}" is not visible.`);
-  return { x: box.x + box.width / 2, y: box.y + box.height / 2 };
 }
 
 test('a brightness value of 0.3 visibly dims the screen', async ({ app, page, mock }) => {
@@ -87,7 +82,7 @@ test.describe('a black screen', () => {
   for (const inputDevice of ['touchscreen', 'mouse'] as const) {
     test(`wakes on the first ${inputDevice} press, and only the second presses a control`, async ({ app, page, mock }) => {
       const pressControl = async (altText: string) => {
-        const { x, y } = await getControlCenter(app, altText);
+        const { x, y } = getCenter(await measureOnScreen(getPageElement(app, altText)));
         await (inputDevice === 'mouse' ? page.mouse.click(x, y) : page.touchscreen.tap(x, y));
       };
 

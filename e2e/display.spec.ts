@@ -5,9 +5,10 @@ import type { Rectangle } from '@/lib/page-bridge/geometry';
 import type { DisplaySettings } from '@/stores/settings-schema';
 import { PNG } from 'pngjs';
 import { getCenter } from '@/lib/page-bridge/geometry';
-import { createSolidPng, PAGE_IDS } from '../dev/mock-server';
+import { PAGE_IDS } from '../dev/mock-server';
 import { expect, test } from './support';
-import { getPageElement, measureOnScreen, tapAtElement } from './support/page-elements';
+import { matchRectangle } from './support/match-rectangle';
+import { getPageElement, measureOnScreen, tapAtElement, tapElement } from './support/page-elements';
 
 /** The position of the hallway page's top-left corner on the screen, and its scale. */
 type ExpectedTransform = { x: number; y: number; scale: number };
@@ -15,11 +16,6 @@ type ExpectedTransform = { x: number; y: number; scale: number };
 const ELEMENT_NAME = 'Door lock';
 /** The 1024×704 page on the 1180×820 screen. */
 const FITTED: ExpectedTransform = { x: 0, y: 4.4, scale: 1180 / 1024 };
-
-/** Matches within half a point. */
-function matchRectangle({ x, y, width, height }: Rectangle) {
-  return { x: expect.closeTo(x, 0), y: expect.closeTo(y, 0), width: expect.closeTo(width, 0), height: expect.closeTo(height, 0) };
-}
 
 function getExpectedRectangle(mock: MockServer, { x, y, scale }: ExpectedTransform): Rectangle {
   const design = mock.getElementRect(PAGE_IDS.hallway, ELEMENT_NAME);
@@ -31,10 +27,10 @@ async function expectElementAt(app: PreviewApp, rectangle: Rectangle): Promise<v
 }
 
 /** Taps near a corner, where a wrong mapping of coordinates would miss. */
-async function expectTapToLand(app: PreviewApp, mock: MockServer, rectangle: Rectangle): Promise<void> {
+async function expectTapToHitElement(app: PreviewApp, mock: MockServer, rectangle: Rectangle): Promise<void> {
   await expectElementAt(app, rectangle);
   await app.page.mouse.click(rectangle.x + rectangle.width * 0.9, rectangle.y + rectangle.height * 0.9);
-  await expect.poll(() => mock.getActions().map(action => action.elementName)).toEqual([ELEMENT_NAME]);
+  await expect.poll(() => mock.getTappedNames()).toEqual([ELEMENT_NAME]);
 }
 
 async function dragMouse(page: Page, deltaX: number, deltaY: number): Promise<void> {
@@ -57,19 +53,19 @@ test.describe('layout', () => {
   ];
 
   for (const [name, display, expectedTransform] of LAYOUTS) {
-    test(`a tap lands on its element with ${name}`, async ({ app, mock }) => {
+    test(`a tap hits its element with ${name}`, async ({ app, mock }) => {
       await app.openKiosk({ settings: { display } });
 
-      await expectTapToLand(app, mock, getExpectedRectangle(mock, expectedTransform));
+      await expectTapToHitElement(app, mock, getExpectedRectangle(mock, expectedTransform));
     });
   }
 
-  test('a tap lands on its element after a rotation', async ({ app, mock, page }) => {
+  test('a tap hits its element after a rotation', async ({ app, mock, page }) => {
     await app.openKiosk();
 
     await page.setViewportSize({ width: 820, height: 1180 });
 
-    await expectTapToLand(app, mock, getExpectedRectangle(mock, { x: 0, y: 308.1, scale: 820 / 1024 }));
+    await expectTapToHitElement(app, mock, getExpectedRectangle(mock, { x: 0, y: 308.1, scale: 820 / 1024 }));
   });
 
   test('changes in Settings move the page that is already loaded', async ({ app, mock, page }) => {
@@ -80,7 +76,7 @@ test.describe('layout', () => {
     await page.getByLabel('Offset X').fill('-60');
     await app.closeSettings();
 
-    await expectTapToLand(app, mock, getExpectedRectangle(mock, { x: 18, y: 58, scale: 1 }));
+    await expectTapToHitElement(app, mock, getExpectedRectangle(mock, { x: 18, y: 58, scale: 1 }));
   });
 
   test('a tap near the middle of the scale slider gives exactly 1.00', async ({ app, page }) => {
@@ -109,7 +105,7 @@ test.describe('adjusting on the page', () => {
     await app.relaunch();
     await app.waitForPage();
 
-    await expectTapToLand(app, mock, getExpectedRectangle(mock, { x: 118, y: 28, scale: 1 }));
+    await expectTapToHitElement(app, mock, getExpectedRectangle(mock, { x: 118, y: 28, scale: 1 }));
   });
 
   test('Cancel moves the page back', async ({ app, mock, page }) => {
@@ -144,7 +140,7 @@ test('live video opens in the picked box instead of the detected one', async ({ 
   await page.getByRole('button', { name: 'Use this box' }).click();
   await app.closeSettings();
 
-  await getPageElement(app, 'Watch porch').click();
+  await tapElement(app, 'Watch porch');
 
   await expect.poll(() => app.getVisiblePage().locator('iframe[data-sconce-frame]').boundingBox()).toEqual(matchRectangle(pickedRectangle));
 });
@@ -173,19 +169,4 @@ test.describe('images', () => {
       await expect.poll(async () => distinctFrames.add((await captureElement(app, elementName)).data.toString('base64')).size).toBeGreaterThan(3);
     });
   }
-
-  test('"Reload page" shows an image that was replaced under the same name', async ({ app, mock, page }) => {
-    await app.openKiosk({ settings: { dimming: { defaultBrightness: 1 } } });
-    mock.replaceImage('Fan+on.png', createSolidPng('#ff0000'));
-    await app.openSettings('Display');
-
-    await page.getByRole('button', { name: 'Reload page' }).click();
-    await app.closeSettings();
-
-    await expect(async () => {
-      const { data, width, height } = await captureElement(app, 'Ventilation');
-      const centerIndex = 4 * (Math.floor(height / 2) * width + Math.floor(width / 2));
-      expect([...data.subarray(centerIndex, centerIndex + 3)]).toEqual([255, 0, 0]);
-    }).toPass({ timeout: 20_000 });
-  });
 });

@@ -1,6 +1,8 @@
 import { createSolidPng, DEVICE_IDS, PAGE_IDS, TEST_SECRET, VARIABLE_IDS } from '../dev/mock-server';
 import { expect, test } from './support';
-import { getLoggedEvents, tapElement, waitForSnapshot } from './support/page-actions';
+import { matchRectangle } from './support/match-rectangle';
+import { getLoggedEvents, waitForSnapshot } from './support/page-actions';
+import { getPageElement, measureOnScreen, tapElement } from './support/page-elements';
 
 const RETRY_TIMEOUT_MS = 25_000;
 
@@ -15,15 +17,14 @@ test('shows "Waiting for server" until the server starts', async ({ app, mock, p
 
 test('shows the saved page at the live page’s position while the server is down, and then the live page', async ({ app, mock, page }) => {
   await app.openKiosk();
-  const liveBox = await app.getVisiblePage().getByAltText('Door lock').boundingBox();
+  const liveBox = await measureOnScreen(getPageElement(app, 'Door lock'));
   await waitForSnapshot(app);
   await mock.stop();
   await app.relaunch();
 
   await expect(page.getByText(/^Offline · as of/)).toBeVisible();
   const snapshotBox = await page.getByTestId('page-snapshot').locator('iframe').contentFrame().getByAltText('Door lock').boundingBox();
-  for (const key of ['x', 'y', 'width', 'height'] as const)
-    expect(snapshotBox?.[key], key).toBeCloseTo(liveBox?.[key] ?? Number.NaN, 0);
+  expect(snapshotBox).toEqual(matchRectangle(liveBox));
 
   await mock.restart();
   await expect(page.getByTestId('page-snapshot')).toHaveCount(0, { timeout: RETRY_TIMEOUT_MS });

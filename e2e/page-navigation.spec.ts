@@ -2,7 +2,9 @@ import type { MockServer } from '../dev/mock-server';
 import type { PreviewApp } from './support/preview-app';
 import { DEVICE_IDS, MARKUP_PRESET_NAMES, PAGE_IDS, VARIABLE_IDS } from '../dev/mock-server';
 import { expect, test } from './support';
-import { getLoggedEvents, tapElement } from './support/page-actions';
+import { matchRectangle } from './support/match-rectangle';
+import { getLoggedEvents } from './support/page-actions';
+import { getPageElement, measureOnScreen, tapElement } from './support/page-elements';
 
 function openLinksPage(app: PreviewApp): Promise<void> {
   return app.openKiosk({ settings: { server: { defaultPageId: PAGE_IDS.links } } });
@@ -53,19 +55,17 @@ for (const markup of MARKUP_PRESET_NAMES) {
       await tapElement(app, 'Toggle and link');
       await waitForEventCount(app, 'pageLinkBlocked', 1);
 
-      await expect.poll(() => mock.getActions().map(action => action.elementName)).toEqual(['Toggle and link']);
+      await expect.poll(() => mock.getTappedNames()).toEqual(['Toggle and link']);
     });
 
     test('a camera button shows the live page inside the refreshing image’s box only', async ({ app }) => {
       await app.openKiosk();
-      const imageBox = await app.getVisiblePage().getByAltText('Porch camera').boundingBox();
+      const imageBox = await measureOnScreen(getPageElement(app, 'Porch camera'));
       await tapElement(app, 'Watch porch');
 
       const frame = app.getVisiblePage().locator('iframe[data-sconce-frame]');
       await expect.poll(() => frame.contentFrame().locator('title').textContent()).toBe('Porch live');
-      const frameBox = await frame.boundingBox();
-      for (const key of ['x', 'y', 'width', 'height'] as const)
-        expect(frameBox?.[key], key).toBeCloseTo(imageBox?.[key] ?? Number.NaN, 0);
+      expect(await frame.boundingBox()).toEqual(matchRectangle(imageBox));
       expect(await app.getVisiblePageId()).toBe(PAGE_IDS.hallway);
     });
   });
@@ -99,9 +99,9 @@ test('a public page opens in the frame box', async ({ app, servers }) => {
   await expect(app.getVisiblePage().locator('iframe[data-sconce-frame]')).toHaveAttribute('src', `${servers.proxyOrigin}/public/energy.html`);
 });
 
-test('no script route leads out of the page', async ({ app, mock }) => {
+test('no scripted navigation leaves the page', async ({ app, mock }) => {
   await openLinksPage(app);
-  const routes = [
+  const scripts = [
     'history.pushState(null, "", "/index.html")',
     'document.head.insertAdjacentHTML("beforeend", "<meta http-equiv=refresh content=0;url=/index.html>")',
     'document.body.appendChild(Object.assign(document.createElement("form"), { action: "/index.html", method: "post" })).submit()',
@@ -110,7 +110,7 @@ test('no script route leads out of the page', async ({ app, mock }) => {
     'location.href = "/web/controlpage.html?id=102&id=103"',
     'location.href = "/public/..%2Findex.html"',
   ];
-  for (const [index, script] of routes.entries()) {
+  for (const [index, script] of scripts.entries()) {
     await app.getVisiblePage().locator('body').evaluate((body, text) => body.append(Object.assign(document.createElement('script'), { text })), script);
     await waitForEventCount(app, 'linkBlocked', index + 1);
   }
@@ -155,6 +155,6 @@ test.describe('the corner of the screen', () => {
     // A later tap's action arrives after those of the five.
     await tapElement(app, 'Ceiling light');
 
-    await expect.poll(() => mock.getActions().map(action => action.elementName)).toEqual(['Corner', 'Ceiling light']);
+    await expect.poll(() => mock.getTappedNames()).toEqual(['Corner', 'Ceiling light']);
   });
 });

@@ -2,7 +2,7 @@ import type { MockServer } from '../dev/mock-server';
 import type { PreviewApp } from './support/preview-app';
 import { getDemoPage, PAGE_IDS, VARIABLE_IDS } from '../dev/mock-server';
 import { expect, test } from './support';
-import { tapElement } from './support/page-actions';
+import { tapElement } from './support/page-elements';
 
 async function pushPage(app: PreviewApp, mock: MockServer, pageId: number): Promise<void> {
   mock.pushVariable({ variableId: VARIABLE_IDS.page, value: String(pageId) });
@@ -22,7 +22,7 @@ for (const markup of ['streaming', 'scriptStreaming'] as const) {
       // The visible page has two cameras. With the hidden pages' streams, the host's six connections would be taken.
       await expect.poll(() => [mock.getOpenStreamCount(), mock.getOpenLongPollCount()]).toEqual([2, 3]);
       await tapElement(app, 'Porch light');
-      await expect.poll(() => mock.getActions().map(action => action.elementName)).toEqual(['Porch light']);
+      await expect.poll(() => mock.getTappedNames()).toEqual(['Porch light']);
     });
 
     test('a page with three streams drops the hidden pages, so that its taps reach the server', async ({ app, mock }) => {
@@ -35,7 +35,7 @@ for (const markup of ['streaming', 'scriptStreaming'] as const) {
       await expect.poll(() => mock.getOpenStreamCount()).toBe(3);
 
       await tapElement(app, 'Porch light');
-      await expect.poll(() => mock.getActions().map(action => action.elementName)).toEqual(['Porch light']);
+      await expect.poll(() => mock.getTappedNames()).toEqual(['Porch light']);
     });
   });
 }

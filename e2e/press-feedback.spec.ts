@@ -2,7 +2,7 @@ import type { PreviewApp } from './support';
 import type { ElementOverride } from '@/lib/page-bridge/press-feedback';
 import { isSameRectangle } from '@/lib/page-bridge/geometry';
 import { expect, test } from './support';
-import { getPageElement, measureOnScreen, tapAtElement } from './support/page-elements';
+import { getPageElement, measureOnScreen, tapAtElement, tapElement } from './support/page-elements';
 
 const LIGHT_OVERRIDE: ElementOverride = { elementId: 'btnLight', animation: 'ripple', soundId: 3 };
 
@@ -70,7 +70,7 @@ test('each tap reaches the page once, also through a running ripple', async ({ a
   await tapAtElement(app, 'Ceiling light');
   await tapAtElement(app, 'Door lock');
 
-  await expect.poll(() => mock.getActions().map(action => action.elementName).sort()).toEqual(['Ceiling light', 'Ceiling light', 'Door lock']);
+  await expect.poll(() => mock.getTappedNames().sort()).toEqual(['Ceiling light', 'Ceiling light', 'Door lock']);
 });
 
 test('the background plays nothing', async ({ app, page }) => {
@@ -116,9 +116,9 @@ test.describe('picking an element that has no ID', () => {
     await page.getByRole('button', { name: 'Save' }).click();
     await app.closeSettings();
 
-    await getPageElement(app, 'Porch light').click();
+    await tapElement(app, 'Porch light');
 
-    await expect.poll(() => mock.getActions().map(action => action.elementName)).toEqual(['Porch light']);
+    await expect.poll(() => mock.getTappedNames()).toEqual(['Porch light']);
   });
 
   test('gives an override that still applies at another scale', async ({ app, page }) => {
@@ -129,7 +129,7 @@ test.describe('picking an element that has no ID', () => {
     await app.closeSettings();
     const getEffectScales = await recordEffectScales(app);
 
-    await getPageElement(app, 'Door lock').click();
+    await tapElement(app, 'Door lock');
 
     await expect.poll(getEffectScales).not.toEqual([]);
   });

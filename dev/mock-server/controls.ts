@@ -29,7 +29,6 @@ export function createContentControls({ state, cameraSite }: ServerParts): Conte
     setPageHidden: (pageId, isHidden) => pages.update(pageId, { remoteDisplay: !isHidden }),
     getElementRect: (pageId, elementName) => getPageElement(pages.get(pageId), elementName).rect,
     getDevice: deviceId => devices.get(deviceId),
-    getDevices: () => devices.list(),
     updateDevice: (deviceId, changes) => devices.update(deviceId, changes),
     replaceImage: (name, body) => images.replace(name, body),
     setOwnerFile: (path, html) => state.ownerFiles.set(path, html),
@@ -68,6 +67,7 @@ export function createObservations({ state, feeds, cameraSite }: ServerParts): O
     getRequests: () => state.requestLog.list(),
     getCameraRequests: () => cameraSite.requestLog.list(),
     getActions: () => state.actionLog.list(),
+    getTappedNames: () => state.actionLog.list().map(action => action.elementName),
     getSocketMessages: () => state.socketMessageLog.list(),
     clearLogs: () => {
       state.clearLogs();

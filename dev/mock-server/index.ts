@@ -1,14 +1,10 @@
 export { createSolidPng } from './artwork/raster';
 export { DEVICE_IDS, PAGE_IDS, VARIABLE_IDS } from './demo-ids';
-export { DEMO_PAGES, getDemoPage, getElementRect } from './demo/demo-pages';
+export { DEMO_PAGES, getDemoPage } from './demo/demo-pages';
 export { createBenchmarkPage, generatePages, generateVariables } from './generators';
-export { MARKUP_ASPECTS, MARKUP_PRESET_NAMES, MARKUP_PRESETS } from './markup';
-export type { Markup, MarkupOption, MarkupPresetName } from './markup';
+export { type Markup, MARKUP_PRESET_NAMES, type MarkupOption, type MarkupPresetName } from './markup';
 export type { MockServer, MockServerOptions } from './mock-server-types';
-export type { CameraName, ClientAction, ControlPage, PageElement, PageImage, Rect, ServerAction } from './pages/page-types';
+export type { ControlPage, PageElement } from './pages/page-types';
 export { startMockServer } from './start-mock-server';
-export type { Device } from './state/device-store';
-export type { HttpFault, PageFault } from './state/faults';
-export type { ActionRecord, FeedName, RequestRecord, SocketMessageRecord } from './state/server-state';
-export type { Variable, VariableInput } from './state/variable-store';
+export type { VariableInput } from './state/variable-store';
 export { TEST_SECRET } from './test-login';

@@ -40,7 +40,6 @@ export type ContentControls = {
   getElementRect: (pageId: number, elementName: string) => Rect;
 
   getDevice: (deviceId: number) => Device;
-  getDevices: () => Device[];
   updateDevice: (deviceId: number, changes: Partial<Pick<Device, 'isOn' | 'level'>>) => void;
 
   /** `body` is a PNG, a GIF, or an SVG string. The name and the URL stay, and the ETag changes. */
@@ -75,6 +74,8 @@ export type Observations = {
   getCameraRequests: () => RequestRecord[];
   /** One entry for each tap that reached the server. */
   getActions: () => ActionRecord[];
+  /** The `elementName` of each entry of `getActions`. */
+  getTappedNames: () => string[];
   /** Messages that clients sent. */
   getSocketMessages: () => SocketMessageRecord[];
   clearLogs: () => void;
@@ -99,8 +100,6 @@ export type MockServer = ContentControls & FaultControls & Observations & {
   stop: () => Promise<void>;
   /** Stops if running, then listens on the same port. Sessions are lost; all other state is kept. */
   restart: () => Promise<void>;
-  /** Restarts with the state that `startMockServer` began with. */
-  reset: () => Promise<void>;
   /** Stops the server and the camera site. */
   close: () => Promise<void>;
 };

@@ -39,15 +39,15 @@ export async function startMockServer(options: MockServerOptions = {}): Promise<
   const close = async () => {
     await Promise.all([stop(), cameraListener.stop()]);
   };
-  const start = async () => {
+
+  try {
     await listener.start();
     await cameraListener.start();
-  };
-
-  await start().catch(async (error: unknown) => {
+  }
+  catch (error) {
     await close();
     throw error;
-  });
+  }
 
   return {
     ...createContentControls(parts),
@@ -67,13 +67,6 @@ export async function startMockServer(options: MockServerOptions = {}): Promise<
     restart: async () => {
       await stop();
       await listener.start();
-    },
-    reset: async () => {
-      await close();
-      state.reset();
-      cameraSite.requestLog.clear();
-      cameraSite.files.clear();
-      await start();
     },
   };
 }

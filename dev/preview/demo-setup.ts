@@ -1,13 +1,12 @@
+import type { SettingsOverrides } from '../settings-overrides';
 import type { DeviceServices } from '@/platform/platform-services';
 import type { RuntimeState } from '@/stores/runtime-schema';
-import type { Settings } from '@/stores/settings-schema';
 import { saveServerConnection } from '@/stores/credentials';
 import { DEFAULT_SETTINGS } from '@/stores/settings-schema';
 import { createStores } from '@/stores/stores';
 import { PAGE_IDS, VARIABLE_IDS } from '../mock-server/demo-ids';
 import { TEST_SECRET } from '../mock-server/test-login';
-
-export type SettingsOverrides = { [Group in keyof Settings]?: Partial<Settings[Group]> };
+import { applySettingsOverrides } from '../settings-overrides';
 
 export type DemoSetup = {
   /** The proxy's port on localhost. */
@@ -28,7 +27,6 @@ export async function loadDemoSetup(platform: DeviceServices, setup: DemoSetup):
   // The garage and front door pages stay off the allowlist, to demonstrate a blocked link and a server push.
   stores.updateSettings('pages', { allowedPageIds: [PAGE_IDS.livingRoom, PAGE_IDS.energy, PAGE_IDS.cameras] });
   stores.updateSettings('variables', { pageVarId: VARIABLE_IDS.page, brightnessVarId: VARIABLE_IDS.brightness, soundVarId: VARIABLE_IDS.sound });
-  for (const group of Object.keys(settings) as (keyof Settings)[])
-    stores.updateSettings(group, settings[group] ?? {});
+  applySettingsOverrides(stores, settings);
   stores.runtime.setState({ configured: true, lastSplashVersion: platform.appVersion, ...runtime });
 }

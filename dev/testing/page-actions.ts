@@ -9,7 +9,7 @@ import { DETECTED_SIZE } from './test-web-view';
 
 export type TestApp = Awaited<ReturnType<typeof renderKiosk>>;
 
-export const READY_MESSAGE: PageMessage = { type: 'ready', title: '', detectedSize: DETECTED_SIZE };
+export const READY_MESSAGE: PageMessage = { type: 'ready', detectedSize: DETECTED_SIZE };
 
 export function getPageLink(pageId: number): string {
   return `${FAKE_SERVER.origin}/web/controlpage.html?id=${pageId}`;

@@ -1,14 +1,15 @@
 import type { FakeDevice } from '../fakes/fake-device';
+import type { SettingsOverrides } from '../settings-overrides';
 import type { RuntimeState } from '@/stores/runtime-schema';
-import type { Settings } from '@/stores/settings-schema';
 import { saveServerConnection } from '@/stores/credentials';
 import { DEFAULT_SETTINGS } from '@/stores/settings-schema';
 import { createStores } from '@/stores/stores';
 import { createFakeDevice } from '../fakes/fake-device';
 import { FAKE_SERVER, FakeIndigo } from '../fakes/fake-indigo';
+import { applySettingsOverrides } from '../settings-overrides';
 
 export type TestSetup = {
-  settings?: { [Group in keyof Settings]?: Partial<Settings[Group]> };
+  settings?: SettingsOverrides;
   runtime?: Partial<RuntimeState>;
   server?: FakeIndigo;
 };
@@ -21,8 +22,7 @@ export async function createTestContext({ settings = {}, runtime, server = new F
   const serverConfig = { ...DEFAULT_SETTINGS.server, host: FAKE_SERVER.host, port: FAKE_SERVER.port, defaultPageId: 101 };
 
   await saveServerConnection({ stores, platform }, { server: { ...serverConfig, ...settings.server } }, FAKE_SERVER.secret);
-  for (const group of Object.keys(settings) as (keyof Settings)[])
-    stores.updateSettings(group, settings[group] ?? {});
+  applySettingsOverrides(stores, settings);
   stores.runtime.setState({ configured: true, lastSplashVersion: platform.appVersion, ...runtime });
 
   return { stores, platform, device, server };

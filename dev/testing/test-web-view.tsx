@@ -70,7 +70,7 @@ export class TestPage {
       return this.emitEvent('onError', { code: -1004, description: 'Could not connect to the server.' });
     if (response.status !== 200)
       return this.emitEvent('onHttpError', { statusCode: response.status });
-    this.postMessage({ type: 'ready', title: server.pages.get(this.scriptOptions.pageId)?.name ?? '', detectedSize: DETECTED_SIZE });
+    this.postMessage({ type: 'ready', detectedSize: DETECTED_SIZE });
   }
 }
 

@@ -1,7 +1,8 @@
 import type { TestView } from './support/test-view';
 import { expect } from '@playwright/test';
 import { PAGE_IDS } from '../../dev/mock-server';
-import { describeMarkups, matchRectangle, test } from './support/fixtures';
+import { matchRectangle } from '../support/match-rectangle';
+import { describeMarkups, test } from './support/fixtures';
 import { BLACK, BLUE, BOX_CENTER, BOX_ON_SCREEN, BOX_STYLE, createImageFile, FRAME_SELECTOR, GREEN, RED } from './support/markup';
 import { DEFAULT_LAYOUT, selectImage } from './support/test-view';
 

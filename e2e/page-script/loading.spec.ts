@@ -5,8 +5,8 @@ import { BLACK, BOX_CENTER, BOX_STYLE, createImageFile, GREEN, RED } from './sup
 import { getPagePath, selectImage, TOKEN } from './support/test-view';
 
 describeMarkups(() => {
-  test('reports ready with the title and the page size', async ({ view }) => {
-    expect(await view.openPage(PAGE_IDS.hallway)).toEqual({ type: 'ready', title: 'Hallway', detectedSize: { width: 1024, height: 704 } });
+  test('reports ready with the page size', async ({ view }) => {
+    expect(await view.openPage(PAGE_IDS.hallway)).toEqual({ type: 'ready', detectedSize: { width: 1024, height: 704 } });
   });
 });
 

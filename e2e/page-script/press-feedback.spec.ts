@@ -2,7 +2,8 @@ import type { TestView } from './support/test-view';
 import { expect } from '@playwright/test';
 import { PRESS_KEYFRAMES } from '@/lib/page-bridge/press-feedback';
 import { DEVICE_IDS, PAGE_IDS } from '../../dev/mock-server';
-import { describeMarkups, matchRectangle, test } from './support/fixtures';
+import { matchRectangle } from '../support/match-rectangle';
+import { describeMarkups, test } from './support/fixtures';
 import { BOX_CENTER, BOX_ON_SCREEN, BOX_STYLE } from './support/markup';
 import { BUTTON, createFeedback, PAUSE_ANIMATIONS_SCRIPT } from './support/press-markup';
 import { DEFAULT_LAYOUT, selectImage } from './support/test-view';
@@ -27,7 +28,7 @@ describeMarkups(() => {
     await view.openPage(PAGE_IDS.links, createFeedback('shrink'));
     await view.tap(LIGHT);
     await view.tap(selectImage('Table lamp'));
-    await expect.poll(() => view.getActionNames().sort()).toEqual(['Ceiling light', 'Table lamp']);
+    await expect.poll(() => view.server.getTappedNames().sort()).toEqual(['Ceiling light', 'Table lamp']);
   });
 
   test('reports nothing for the background', async ({ view }) => {
@@ -54,7 +55,7 @@ describeMarkups(() => {
     await view.tap(LIGHT);
     await expect.poll(() => server.getDevice(DEVICE_IDS.ceilingLight).isOn).toBe(false);
     expect((await view.waitForMessage('elementPicked')).element?.elementId).toBe((await getElementIds(view))[0]);
-    expect(view.getActionNames()).toHaveLength(1);
+    expect(view.server.getTappedNames()).toHaveLength(1);
   });
 });
 

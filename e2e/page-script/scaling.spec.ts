@@ -1,7 +1,8 @@
 import type { PageLayout } from '@/lib/page-bridge/page-transform';
 import { expect } from '@playwright/test';
 import { PAGE_IDS } from '../../dev/mock-server';
-import { describeMarkups, matchRectangle, test, VIEWPORT_SIZE } from './support/fixtures';
+import { matchRectangle } from '../support/match-rectangle';
+import { describeMarkups, test, VIEWPORT_SIZE } from './support/fixtures';
 import { BLACK, BLUE, BOX_CENTER, BOX_ON_SCREEN, BOX_STYLE, createImageFile, GREEN, RED } from './support/markup';
 import { DEFAULT_LAYOUT, selectImage } from './support/test-view';
 

@@ -1,7 +1,8 @@
 // WebKitWebDriver emulates neither touch input nor media features, so these tests use Playwright's own page.
 import { expect } from '@playwright/test';
+import { matchRectangle } from '../support/match-rectangle';
 import { createChromiumDriver } from './support/chromium-driver';
-import { test as baseTest, matchRectangle, VIEWPORT_SIZE } from './support/fixtures';
+import { test as baseTest, VIEWPORT_SIZE } from './support/fixtures';
 import { BOX_CENTER, BOX_ON_SCREEN, BOX_STYLE } from './support/markup';
 import { BUTTON, createFeedback, PAUSE_ANIMATIONS_SCRIPT } from './support/press-markup';
 import { TestView } from './support/test-view';

@@ -1,2 +1,2 @@
 export { describeScreenSizes, expect, test } from './fixtures';
-export type { KioskOptions, PreviewApp } from './preview-app';
+export type { PreviewApp } from './preview-app';

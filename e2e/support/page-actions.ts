@@ -2,11 +2,6 @@ import type { SocketEvent } from '../../src/stores/event-log';
 import type { PreviewApp } from './preview-app';
 import { expect } from '@playwright/test';
 
-/** Taps the element of the visible page whose image has the alternative text `name`. */
-export async function tapElement(app: PreviewApp, name: string): Promise<void> {
-  await app.getVisiblePage().getByAltText(name, { exact: true }).click();
-}
-
 /** Returns the persisted event log, newest first. */
 export async function getLoggedEvents(app: PreviewApp): Promise<SocketEvent[]> {
   const text = await app.page.evaluate(() => localStorage.getItem('storage:events'));

@@ -14,6 +14,10 @@ export async function measureOnScreen(locator: Locator): Promise<Rectangle> {
   return rectangle;
 }
 
+export async function tapElement(app: PreviewApp, elementName: string): Promise<void> {
+  await getPageElement(app, elementName).click();
+}
+
 /** Taps the screen where the element is drawn, whatever layer covers it. */
 export async function tapAtElement(app: PreviewApp, elementName: string): Promise<void> {
   const { x, y } = getCenter(await measureOnScreen(getPageElement(app, elementName)));

@@ -47,7 +47,7 @@ export function startControlPage(options: PageScriptOptions, postMessage: PostMe
     }
     await scaler.start();
     reportedSize = scaler.getDetectedSize();
-    postMessage({ type: 'ready', title: document.title, detectedSize: reportedSize });
+    postMessage({ type: 'ready', detectedSize: reportedSize });
     media.refreshingImages.startProbing();
   }
 

@@ -20,7 +20,7 @@ function countPendingImages(): number {
   return [...document.images].filter(image => !image.complete).length;
 }
 
-/** Waits for `loaded`, but gives up after a further interval in which no image arrived: a stream can delay it forever. */
+/** Waits for `loaded`, but stops waiting after a further interval in which no image arrived: a stream can delay it forever. */
 async function waitWhileProgressing(loaded: Promise<unknown>): Promise<void> {
   const waitOneInterval = () => waitWithTimeout(loaded.then(() => true), PROGRESS_INTERVAL_MS);
   let previousCount = Infinity;

@@ -1,13 +1,10 @@
 import type { PageScriptOptions } from '@/lib/page-bridge/page-commands';
 import { CONTROL_PAGE_PATH } from '@/lib/indigo/indigo-urls';
+import { parseUrl } from '@/lib/parse-url';
 
-export function parseUrl(url: string, base = document.baseURI): URL | null {
-  try {
-    return new URL(url, base);
-  }
-  catch {
-    return null;
-  }
+/** Returns null when `url` is invalid. */
+export function resolveUrl(url: string, baseUrl = document.baseURI): URL | null {
+  return parseUrl(url, baseUrl);
 }
 
 export function isRequestedPage(url: URL, { serverOrigin, pageId }: PageScriptOptions): boolean {
@@ -16,12 +13,8 @@ export function isRequestedPage(url: URL, { serverOrigin, pageId }: PageScriptOp
     && url.searchParams.getAll('id').join() === String(pageId);
 }
 
-export function isHttpUrl(url: URL): boolean {
-  return url.protocol === 'http:' || url.protocol === 'https:';
-}
-
 export function isServerUrl(url: string): boolean {
-  return parseUrl(url)?.origin === location.origin;
+  return resolveUrl(url)?.origin === location.origin;
 }
 
 /** Returns the secret with which the page was requested. Read it before the page can rewrite its URL. */

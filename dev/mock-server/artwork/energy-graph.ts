@@ -1,7 +1,7 @@
 import type { Size } from '../pages/page-types';
 import { COLORS, createSvg, drawText } from './svg';
 
-export const GRAPH_SIZE: Size = { width: 722, height: 476 };
+const GRAPH_SIZE: Size = { width: 722, height: 476 };
 
 const PLOT = { left: 68, right: 694, top: 96, bottom: 424 };
 const MAX_KILOWATTS = 4;

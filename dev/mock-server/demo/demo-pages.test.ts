@@ -1,5 +1,6 @@
 import { PAGE_IDS } from '../demo-ids';
-import { DEMO_PAGES, getDemoPage, getElementRect } from './demo-pages';
+import { getPageElement } from '../pages/get-page-element';
+import { DEMO_PAGES, getDemoPage } from './demo-pages';
 
 describe('the demo pages', () => {
   it.each(DEMO_PAGES.map(page => [page.name, page] as const))('give each element of %s a distinct name', (_name, { elements }) => {
@@ -13,10 +14,10 @@ describe('the demo pages', () => {
   });
 
   it('report the design rectangle of an element', () => {
-    expect(getElementRect(PAGE_IDS.hallway, 'Ceiling light')).toEqual({ x: 28, y: 112, width: 230, height: 148 });
+    expect(getPageElement(getDemoPage(PAGE_IDS.hallway), 'Ceiling light').rect).toEqual({ x: 28, y: 112, width: 230, height: 148 });
   });
 
   it('list the valid names when an element name is unknown', () => {
-    expect(() => getElementRect(PAGE_IDS.garage, 'Unknown')).toThrow('Garage door');
+    expect(() => getPageElement(getDemoPage(PAGE_IDS.garage), 'Unknown')).toThrow('Garage door');
   });
 });

@@ -1,5 +1,4 @@
-import type { ControlPage, Rect } from '../pages/page-types';
-import { getPageElement } from '../pages/get-page-element';
+import type { ControlPage } from '../pages/page-types';
 import { LINKS_PAGE } from './links-page';
 import { CAMERAS_PAGE, ENERGY_PAGE, FRONT_DOOR_PAGE, GARAGE_PAGE, HALLWAY_PAGE, LIVING_ROOM_PAGE, PHONE_PAGE } from './room-pages';
 
@@ -20,9 +19,4 @@ export function getDemoPage(pageId: number): ControlPage {
     throw new Error(`The demo has no page with id ${pageId}`);
   }
   return page;
-}
-
-/** Returns the rectangle of a demo page's element, in design coordinates. */
-export function getElementRect(pageId: number, elementName: string): Rect {
-  return getPageElement(getDemoPage(pageId), elementName).rect;
 }

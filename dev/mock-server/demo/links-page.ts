@@ -30,7 +30,7 @@ const LINKS: { name: string; icon: string; clientAction: ClientAction; serverAct
 const linkButtons = LINKS.map(({ name, ...options }, index): PageElement =>
   createButton(name, { ...getCell(index % 2, 0), y: 112 + Math.floor(index / 2) * 70, height: 56 }, { color: COLORS.blue, ...options }));
 
-/** Holds every client action, and the awkward placements that Indigo's editor allows. */
+/** Holds every client action, and the edge-case positions that Indigo's editor allows. */
 export const LINKS_PAGE = composePage({
   id: PAGE_IDS.links,
   name: 'Links',

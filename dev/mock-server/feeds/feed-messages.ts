@@ -5,7 +5,7 @@ import { getRequestId, runCommand } from '../state/run-command';
 /** An object as its feed sends it. */
 export type FeedObject = { id: number; remoteDisplay: boolean } & Record<string, unknown>;
 
-export const OBJECT_TYPES = { 'variable-feed': 'indigo.Variable', 'page-feed': 'indigo.ControlPage' } as const;
+const OBJECT_TYPES = { 'variable-feed': 'indigo.Variable', 'page-feed': 'indigo.ControlPage' } as const;
 
 const refreshSchema = z.object({ message: z.literal('refresh'), objectType: z.string(), objectId: z.number().optional() });
 

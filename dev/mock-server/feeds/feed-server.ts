@@ -5,8 +5,9 @@ import type { WebSocket } from 'ws';
 import type { FeedName, ServerState } from '../state/server-state';
 import { STATUS_CODES } from 'node:http';
 import { WebSocketServer } from 'ws';
+import { parseJson } from '@/lib/parse-json';
 import { hasValidSecret } from '../http/authentication';
-import { createRequestRecord, parseJson, parseRequestUrl, runAfterDelay } from '../http/exchange';
+import { createRequestRecord, parseRequestUrl, runAfterDelay } from '../http/exchange';
 import { createChangeMessage, handleClientMessage, serializePage } from './feed-messages';
 
 const FEEDS_BY_PATH: Record<string, FeedName> = {
@@ -37,7 +38,7 @@ export class FeedServer {
     runAfterDelay(connection, state.latencyMs, () => state.faults.runWhenResponsive(() => {
       const { pathname } = parseRequestUrl(request);
       const feed = FEEDS_BY_PATH[pathname];
-      const injectedStatus = state.faults.consumeHttpStatus(pathname);
+      const injectedStatus = state.faults.getInjectedStatus(pathname);
       if (!feed || (injectedStatus !== undefined && injectedStatus !== 401)) {
         return rejectUpgrade(connection, injectedStatus ?? 404);
       }

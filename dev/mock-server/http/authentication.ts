@@ -24,7 +24,7 @@ export function hasValidSecret(request: IncomingMessage, state: ServerState): bo
   return getPresentedSecret(request) === state.secret;
 }
 
-/** A presented secret decides alone: a session does not make up for a wrong one. */
+/** A presented secret takes precedence over the session, also when it is wrong. */
 export function isAuthenticated({ request, state }: Exchange): boolean {
   return getPresentedSecret(request) === null ? hasSession(request, state) : hasValidSecret(request, state);
 }

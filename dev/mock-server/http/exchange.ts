@@ -2,6 +2,7 @@ import type { IncomingMessage, ServerResponse } from 'node:http';
 import type { RequestRecord, ServerState } from '../state/server-state';
 import { STATUS_CODES } from 'node:http';
 import { text } from 'node:stream/consumers';
+import { parseJson } from '@/lib/parse-json';
 
 /** One request, with what a route needs to answer it. */
 export type Exchange = {
@@ -26,16 +27,6 @@ export function createRequestRecord(request: IncomingMessage): RequestRecord {
     headers: request.headers,
     referrer: request.headers.referer,
   };
-}
-
-/** Returns undefined when `source` is not JSON. */
-export function parseJson(source: string): unknown {
-  try {
-    return JSON.parse(source);
-  }
-  catch {
-    return undefined;
-  }
 }
 
 export async function readJsonBody(request: IncomingMessage): Promise<unknown> {

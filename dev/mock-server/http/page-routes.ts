@@ -47,8 +47,6 @@ export function serveControlPage(exchange: Exchange): void {
   switch (fault?.kind) {
     case undefined:
       return sendControlPage(exchange);
-    case 'delay':
-      return runAfterDelay(response, fault.delayMs, () => sendControlPage(exchange));
     case 'status':
       return sendError(exchange, fault.status);
     case 'redirect':

@@ -24,7 +24,7 @@ const WEB_ROUTES: Record<string, Route> = {
 
 async function routeRequest(exchange: Exchange): Promise<void> {
   const { request, url: { pathname }, state } = exchange;
-  const injectedStatus = state.faults.consumeHttpStatus(pathname);
+  const injectedStatus = state.faults.getInjectedStatus(pathname);
   if (injectedStatus !== undefined) {
     return sendError(exchange, injectedStatus);
   }

@@ -11,8 +11,7 @@ export type CameraName = 'porch' | 'driveway';
 
 export type ServerAction
   = | { kind: 'toggle' | 'turnOn' | 'turnOff'; deviceId: number }
-    | { kind: 'adjustLevel'; deviceId: number; delta: number }
-    | { kind: 'setVariable'; variableId: number; value: string };
+    | { kind: 'adjustLevel'; deviceId: number; delta: number };
 
 /** In a URL, `{cameraOrigin}` stands for the origin of the camera site. */
 export type ClientAction
@@ -30,7 +29,7 @@ export type ElementContent
     | { kind: 'deviceState'; deviceId: number; onImage: PageImage; offImage: PageImage }
     /** `{value}` in `text` stands for the value of the variable or the level of the device. */
     | { kind: 'text'; text: string; style?: TextStyle; variableId?: number; deviceId?: number }
-    | { kind: 'refreshingImage'; camera: CameraName; intervalMs?: number }
+    | { kind: 'refreshingImage'; camera: CameraName }
     | { kind: 'frame'; url: string }
     | { kind: 'html'; html: string };
 

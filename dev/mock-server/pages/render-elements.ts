@@ -22,7 +22,7 @@ type RenderedElement = {
 /** What a page polls for. `version` changes when any element does. */
 export type PageState = { version: string; elements: RenderedElement[] };
 
-const DEFAULT_REFRESH_INTERVAL_MS = 2000;
+const REFRESH_INTERVAL_MS = 2000;
 const FRAME_STYLE = 'display:block;width:100%;height:100%;border:0;border-radius:20px';
 
 function renderImage(url: string, element: PageElement, style = ''): string {
@@ -68,7 +68,7 @@ function getRefreshSchedule(element: PageElement, index: number, context: Render
   }
   return {
     url: buildRefreshingImageUrl(context.page.id, index, context),
-    intervalMs: element.intervalMs ?? DEFAULT_REFRESH_INTERVAL_MS,
+    intervalMs: REFRESH_INTERVAL_MS,
   };
 }
 

@@ -5,11 +5,21 @@ import { fetchPath, setUpServer } from '../testing/set-up-server';
 import { waitUntil } from '../testing/wait-until';
 
 const VARIABLES_PATH = '/v2/api/indigo.variables';
-/** How long a test waits for a response that must not come. */
-const NO_RESPONSE_TIMEOUT_MS = 200;
 
 let server: MockServer;
 setUpServer(started => server = started);
+
+/** Sends a request, stops the server once it has received it, and returns whether a response had been sent by then. */
+async function isRequestAnswered(): Promise<boolean> {
+  const result = fetchPath(server, VARIABLES_PATH).then(() => true, () => false);
+  await waitUntil(() => server.getRequests().some(request => request.path === VARIABLES_PATH));
+  await server.stop();
+  return result;
+}
+
+it('answers a request at once without a fault', async () => {
+  expect(await isRequestAnswered()).toBe(true);
+});
 
 describe('a silent server', () => {
   it('keeps a socket open and sends nothing on it', async () => {
@@ -17,15 +27,20 @@ describe('a silent server', () => {
     server.setSilent(true);
     server.pushVariable({ variableId: VARIABLE_IDS.page, value: '102' });
     client.send({ message: 'refresh', objectType: 'indigo.Variable' });
-    await fetchPath(server, VARIABLES_PATH, { signal: AbortSignal.timeout(NO_RESPONSE_TIMEOUT_MS) }).catch(() => {});
+    // A responsive server would have answered the socket by the time it logs this later request.
+    void fetchPath(server, VARIABLES_PATH).catch(() => {});
+    await waitUntil(() => server.getRequests().some(request => request.path === VARIABLES_PATH));
+    const { readyState } = client.socket;
+    server.dropSockets();
+    await client.closeCode;
 
-    expect([client.socket.readyState, client.messages]).toEqual([client.socket.OPEN, []]);
+    expect([readyState, client.messages]).toEqual([client.socket.OPEN, []]);
   });
 
   it('does not answer a request', async () => {
     server.setSilent(true);
 
-    await expect(fetchPath(server, VARIABLES_PATH, { signal: AbortSignal.timeout(NO_RESPONSE_TIMEOUT_MS) })).rejects.toMatchObject({ name: 'TimeoutError' });
+    expect(await isRequestAnswered()).toBe(false);
   });
 
   it('delivers the deferred patches when the silence ends', async () => {
@@ -56,13 +71,7 @@ describe('an HTTP fault', () => {
     expect((await fetchPath(server, VARIABLES_PATH)).status).toBe(status);
   });
 
-  it('ends after requestCount requests', async () => {
-    server.setHttpFault({ status: 401, requestCount: 1 });
-
-    expect([(await fetchPath(server, '/')).status, (await fetchPath(server, '/')).status]).toEqual([401, 200]);
-  });
-
-  it('spares the paths outside pathPrefix', async () => {
+  it('does not affect the paths outside pathPrefix', async () => {
     server.setHttpFault({ status: 503, pathPrefix: '/web/' });
 
     expect((await fetchPath(server, VARIABLES_PATH)).status).toBe(200);
@@ -98,11 +107,10 @@ describe('a page fault', () => {
     expect((await fetch(server.getPageUrl(PAGE_IDS.garage))).url).toBe(url);
   });
 
-  it('delays only its own page', async () => {
-    server.setPageFault(PAGE_IDS.garage, { kind: 'delay', delayMs: 30_000 });
-    const firstResponse = await Promise.race([PAGE_IDS.garage, PAGE_IDS.hallway].map(pageId => fetch(server.getPageUrl(pageId))));
+  it('does not affect other pages', async () => {
+    server.setPageFault(PAGE_IDS.garage, { kind: 'status', status: 500 });
 
-    expect(firstResponse.url).toBe(server.getPageUrl(PAGE_IDS.hallway));
+    expect((await fetch(server.getPageUrl(PAGE_IDS.hallway))).status).toBe(200);
   });
 });
 
@@ -110,6 +118,6 @@ describe('latency', () => {
   it('delays a response', async () => {
     server.setLatency(30_000);
 
-    await expect(fetchPath(server, '/', { signal: AbortSignal.timeout(NO_RESPONSE_TIMEOUT_MS) })).rejects.toMatchObject({ name: 'TimeoutError' });
+    expect(await isRequestAnswered()).toBe(false);
   });
 });

@@ -2,14 +2,11 @@ export type HttpFault = {
   status: number;
   /** Limits the fault to the paths that start with this. */
   pathPrefix?: string;
-  /** Ends the fault after this many requests. */
-  requestCount?: number;
 };
 
 export type PageFault
   /** Sends the headers and the start of the document, and never the rest. */
   = | { kind: 'stall' }
-    | { kind: 'delay'; delayMs: number }
     | { kind: 'status'; status: number }
     | { kind: 'redirect'; url: string };
 
@@ -23,7 +20,7 @@ export class Faults {
     return this.deferredTasks !== null;
   }
 
-  /** As on a stalled TCP connection, traffic that the silence held back arrives when it ends. */
+  /** As on a stalled TCP connection, the deferred traffic arrives when the server responds again. */
   setSilent(isSilent: boolean): void {
     const tasks = this.deferredTasks ?? [];
     this.deferredTasks = isSilent ? tasks : null;
@@ -42,19 +39,11 @@ export class Faults {
   }
 
   setHttpFault(fault: HttpFault | null): void {
-    this.httpFault = fault && { ...fault };
+    this.httpFault = fault;
   }
 
-  /** Returns the injected status for a request to `path`, and counts that request. */
-  consumeHttpStatus(path: string): number | undefined {
-    const fault = this.httpFault;
-    if (!fault || !path.startsWith(fault.pathPrefix ?? '') || fault.requestCount === 0) {
-      return undefined;
-    }
-    if (fault.requestCount !== undefined) {
-      fault.requestCount -= 1;
-    }
-    return fault.status;
+  getInjectedStatus(path: string): number | undefined {
+    return path.startsWith(this.httpFault?.pathPrefix ?? '') ? this.httpFault?.status : undefined;
   }
 
   clear(): void {

@@ -47,8 +47,4 @@ export class ImageStore {
     }
     return image && this.files.get(image);
   }
-
-  clear(): void {
-    this.images.clear();
-  }
 }

@@ -6,7 +6,9 @@ export class ObjectStore<Item extends { id: number }> {
   private readonly items = new Map<number, Item>();
   private readonly listeners = new Set<ChangeListener<Item>>();
 
-  constructor(private readonly typeName: string) {}
+  constructor(private readonly typeName: string, initialItems: Item[]) {
+    initialItems.forEach(item => this.put(item));
+  }
 
   find(id: number): Item | undefined {
     return this.items.get(id);
@@ -38,12 +40,6 @@ export class ObjectStore<Item extends { id: number }> {
     const previous = this.get(id);
     this.items.delete(id);
     this.listeners.forEach(listener => listener(previous, undefined));
-  }
-
-  /** Replaces the contents without notifying the listeners. */
-  reset(items: Item[]): void {
-    this.items.clear();
-    items.forEach(item => this.items.set(item.id, item));
   }
 
   subscribe(listener: ChangeListener<Item>): () => void {

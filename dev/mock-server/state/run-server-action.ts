@@ -1,7 +1,7 @@
 import type { ServerAction } from '../pages/page-types';
 import type { ServerState } from './server-state';
 
-export function runServerAction(action: ServerAction, { devices, variables }: ServerState): void {
+export function runServerAction(action: ServerAction, { devices }: ServerState): void {
   switch (action.kind) {
     case 'toggle':
       return devices.update(action.deviceId, { isOn: !devices.get(action.deviceId).isOn });
@@ -10,7 +10,5 @@ export function runServerAction(action: ServerAction, { devices, variables }: Se
       return devices.update(action.deviceId, { isOn: action.kind === 'turnOn' });
     case 'adjustLevel':
       return devices.update(action.deviceId, { level: (devices.get(action.deviceId).level ?? 0) + action.delta });
-    case 'setVariable':
-      return variables.update(action.variableId, { value: action.value });
   }
 }

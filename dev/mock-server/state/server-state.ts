@@ -1,5 +1,5 @@
 import type { IncomingHttpHeaders, ServerResponse } from 'node:http';
-import type { MarkupOption } from '../markup';
+import type { Markup, MarkupOption } from '../markup';
 import type { ControlPage, ServerAction } from '../pages/page-types';
 import type { Device } from './device-store';
 import type { Variable } from './variable-store';
@@ -36,48 +36,33 @@ type InitialSettings = { markup?: MarkupOption; latencyMs?: number };
 
 export class ServerState {
   secret = TEST_SECRET;
-  markup = resolveMarkup();
-  latencyMs = 0;
+  markup: Markup;
+  latencyMs: number;
 
-  readonly variables = new ObjectStore<Variable>('variable');
-  readonly devices = new ObjectStore<Device>('device');
-  readonly pages = new ObjectStore<StoredPage>('page');
+  readonly variables = new ObjectStore<Variable>('variable', DEMO_VARIABLES.map(createVariable));
+  readonly devices = new ObjectStore<Device>('device', DEMO_DEVICES);
+  readonly pages = new ObjectStore<StoredPage>('page', DEMO_PAGES.map(page => ({ ...page, remoteDisplay: true })));
   readonly images = new ImageStore();
   /** HTML by path, under /public/ and /static/. */
-  readonly ownerFiles = new Map<string, string>();
+  readonly ownerFiles = new Map(Object.entries(PUBLIC_FILES));
   readonly sessionIds = new Set<string>();
   readonly faults = new Faults();
 
   readonly requestLog = new BoundedLog<RequestRecord>();
   readonly actionLog = new BoundedLog<ActionRecord>();
   readonly socketMessageLog = new BoundedLog<SocketMessageRecord>();
-
   readonly imageStreams = new Set<ServerResponse>();
   readonly longPolls = new Set<ServerResponse>();
 
-  constructor(private readonly initialSettings: InitialSettings) {
-    this.reset();
+  constructor({ markup, latencyMs = 0 }: InitialSettings) {
+    this.markup = resolveMarkup(markup);
+    this.latencyMs = latencyMs;
+    DEMO_PAGES.forEach(page => this.images.addPageImages(page));
   }
 
   clearLogs(): void {
     this.requestLog.clear();
     this.actionLog.clear();
     this.socketMessageLog.clear();
-  }
-
-  reset(): void {
-    this.faults.clear();
-    this.secret = TEST_SECRET;
-    this.markup = resolveMarkup(this.initialSettings.markup);
-    this.latencyMs = this.initialSettings.latencyMs ?? 0;
-    this.variables.reset(DEMO_VARIABLES.map(createVariable));
-    this.devices.reset(DEMO_DEVICES);
-    this.pages.reset(DEMO_PAGES.map(page => ({ ...page, remoteDisplay: true })));
-    this.images.clear();
-    DEMO_PAGES.forEach(page => this.images.addPageImages(page));
-    this.ownerFiles.clear();
-    Object.entries(PUBLIC_FILES).forEach(([path, html]) => this.ownerFiles.set(path, html));
-    this.sessionIds.clear();
-    this.clearLogs();
   }
 }

@@ -2,7 +2,7 @@ import type { MockServer } from '../mock-server-types';
 import type { FeedName } from '../state/server-state';
 import { once } from 'node:events';
 import { WebSocket } from 'ws';
-import { parseJson } from '../http/exchange';
+import { parseJson } from '@/lib/parse-json';
 import { TEST_SECRET } from '../test-login';
 import { waitUntil } from './wait-until';
 

@@ -5,7 +5,7 @@ import { TEST_SECRET } from '../test-login';
 
 export const AUTHORIZATION = { Authorization: `Bearer ${TEST_SECRET}` };
 
-/** Starts a server for each test of the calling file, and hands it to `onStart`. */
+/** Starts a server for each test of the calling file, and passes it to `onStart`. */
 export function setUpServer(onStart: (server: MockServer) => void): void {
   let server: MockServer;
   beforeEach(async () => {

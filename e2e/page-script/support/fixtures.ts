@@ -1,7 +1,6 @@
 import type { MarkupOption, MockServer } from '../../../dev/mock-server';
 import type { BrowserDriver } from './browser-driver';
-import type { Rectangle } from '@/lib/page-bridge/geometry';
-import { test as baseTest, expect } from '@playwright/test';
+import { test as baseTest } from '@playwright/test';
 import { MARKUP_PRESET_NAMES, startMockServer } from '../../../dev/mock-server';
 import { startChromiumDriver } from './chromium-driver';
 import { startInjectingProxy } from './injecting-proxy';
@@ -42,9 +41,4 @@ export function describeMarkups(defineTests: () => void, presetNames = MARKUP_PR
       defineTests();
     });
   }
-}
-
-/** Matches a rectangle to within half a point. */
-export function matchRectangle({ x, y, width, height }: Rectangle): Record<string, unknown> {
-  return { x: expect.closeTo(x, 0), y: expect.closeTo(y, 0), width: expect.closeTo(width, 0), height: expect.closeTo(height, 0) };
 }

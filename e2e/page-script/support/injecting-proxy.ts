@@ -1,15 +1,13 @@
 import type { Buffer } from 'node:buffer';
 import type { IncomingMessage, OutgoingHttpHeaders, ServerResponse } from 'node:http';
-import type { AddressInfo } from 'node:net';
-import { once } from 'node:events';
-import { createServer, request as sendRequest } from 'node:http';
-import { pipeline } from 'node:stream';
+import { createServer } from 'node:http';
 import { text } from 'node:stream/consumers';
+import { Listener } from '../../../dev/mock-server/http/listener';
+import { forwardRequest, getEndToEndHeaders, omitHeaders, streamBody } from '../../../dev/preview/server/forward-request';
 
 export type FixtureFile = {
   body: string | Buffer;
   headers?: OutgoingHttpHeaders;
-  status?: number;
   /** Leaves the response open after `body`. */
   isEndless?: boolean;
 };
@@ -36,19 +34,16 @@ export async function startInjectingProxy(upstreamOrigin: string): Promise<Injec
     return html.replace(/^(<!DOCTYPE html>)?/, doctype => doctype + element);
   }
 
-  function forwardRequest(request: IncomingMessage, response: ServerResponse, script: string | undefined): void {
-    const upstreamRequest = sendRequest(upstreamOrigin + request.url, { method: request.method, headers: request.headers, agent: false });
-    upstreamRequest.on('response', async (upstreamResponse) => {
-      const { 'content-length': _contentLength, ...headers } = upstreamResponse.headers;
-      response.writeHead(upstreamResponse.statusCode ?? 502, headers);
-      if (script)
-        response.end(injectScript(await text(upstreamResponse), script));
-      else
-        pipeline(upstreamResponse, response, () => {});
-    });
-    upstreamRequest.on('error', () => response.destroy());
-    response.on('close', () => upstreamRequest.destroy());
-    request.pipe(upstreamRequest);
+  async function serveFromUpstream(request: IncomingMessage, response: ServerResponse, script: string | undefined): Promise<void> {
+    const upstreamResponse = await forwardRequest(request, response, new URL(upstreamOrigin));
+    if (!upstreamResponse)
+      return;
+
+    response.writeHead(upstreamResponse.statusCode ?? 502, omitHeaders(getEndToEndHeaders(upstreamResponse), ['content-length']));
+    if (script)
+      response.end(injectScript(await text(upstreamResponse), script));
+    else
+      streamBody(upstreamResponse, response);
   }
 
   const server = createServer((request, response) => {
@@ -57,24 +52,21 @@ export async function startInjectingProxy(upstreamOrigin: string): Promise<Injec
     const file = files.get(path);
     exchanges.push({ path, response });
     if (!file)
-      return forwardRequest(request, response, script);
-    response.writeHead(file.status ?? 200, { 'Content-Type': 'text/html; charset=utf-8', ...file.headers });
+      return serveFromUpstream(request, response, script);
+    response.writeHead(200, { 'Content-Type': 'text/html; charset=utf-8', ...file.headers });
     response.write(script ? injectScript(String(file.body), script) : file.body);
     if (!file.isEndless)
       response.end();
   });
-  await once(server.listen(0, '127.0.0.1'), 'listening');
+  const listener = new Listener(server, '127.0.0.1', 0);
+  await listener.start();
 
   return {
-    origin: `http://127.0.0.1:${(server.address() as AddressInfo).port}`,
+    origin: listener.origin,
     setInjection: (url, script) => injections.set(url, script),
     setFile: (path, file) => files.set(path, file),
     getRequestCount: path => exchanges.filter(exchange => exchange.path === path).length,
     getOpenResponseCount: path => exchanges.filter(exchange => exchange.path === path && !exchange.response.closed).length,
-    async close() {
-      server.close();
-      server.closeAllConnections();
-      await once(server, 'close');
-    },
+    close: () => listener.stop(),
   };
 }

@@ -8,7 +8,7 @@ export function defineLinkTests(): void {
   test('runs the server action once and reports the link once', async ({ view }) => {
     await view.openPage(PAGE_IDS.links);
     await view.tap(selectImage('Toggle and link'));
-    await expect.poll(() => view.getActionNames()).toEqual(['Toggle and link']);
+    await expect.poll(() => view.server.getTappedNames()).toEqual(['Toggle and link']);
     expect(await view.getMessages('navigate')).toEqual([{ type: 'navigate', url: expect.stringContaining('/web/controlpage.html?id=103') }]);
   });
 
@@ -17,6 +17,6 @@ export function defineLinkTests(): void {
     await view.tap(selectImage('External URL'));
     await view.waitForMessage('navigate');
     await view.tap(selectImage('Table lamp'));
-    await expect.poll(() => view.getActionNames()).toEqual(['Table lamp']);
+    await expect.poll(() => view.server.getTappedNames()).toEqual(['Table lamp']);
   });
 }

@@ -40,7 +40,7 @@ export function selectImage(name: string): string {
   return `img[alt="${name}"]`;
 }
 
-/** Plays the app's part: loads a page with the page script, sends commands and collects messages. */
+/** Simulates the app: loads a page with the page script, sends commands and collects messages. */
 export class TestView {
   private installScript = '';
   private loadCount = 0;
@@ -146,10 +146,5 @@ export class TestView {
     const { data, width } = PNG.sync.read(await this.driver.captureScreenshot());
     const offset = (Math.round(y) * width + Math.round(x)) * 4;
     return `#${data.subarray(offset, offset + 3).toString('hex')}`;
-  }
-
-  /** Returns the names of the elements whose taps reached the server. */
-  getActionNames(): string[] {
-    return this.server.getActions().map(action => action.elementName);
   }
 }

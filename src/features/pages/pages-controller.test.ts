@@ -29,7 +29,7 @@ async function startPages(settings?: TestSetup['settings']) {
     return injectJavaScript;
   }
 
-  const finishLoad = () => postMessage(pageViews.getLoadingView(), { type: 'ready', title: '', detectedSize: SIZE });
+  const finishLoad = () => postMessage(pageViews.getLoadingView(), { type: 'ready', detectedSize: SIZE });
   finishLoad();
   const getViews = () => pageViews.store.getState().views;
   return { ...context, controller, pageViews, postMessage, attachWebView, finishLoad, getViews, stopController, disableLoading };

@@ -9,7 +9,7 @@ export const rectangleSchema = z.object({ ...pointSchema.shape, ...sizeSchema.sh
 
 const pageMessageSchema = z.discriminatedUnion('type', [
   /** The document has content, is scaled and can be shown. */
-  z.object({ type: z.literal('ready'), title: z.string(), detectedSize: sizeSchema }),
+  z.object({ type: z.literal('ready'), detectedSize: sizeSchema }),
   /** The document finished loading and stayed without content. */
   z.object({ type: z.literal('empty') }),
   z.object({ type: z.literal('sizeChanged'), detectedSize: sizeSchema }),

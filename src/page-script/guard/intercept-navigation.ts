@@ -1,7 +1,7 @@
 import type { PostMessage } from '../post-message';
 import type { PageScriptOptions } from '@/lib/page-bridge/page-commands';
 import { addWindowListener, runAfterPageListeners } from '../dom/window-listeners';
-import { isRequestedPage, parseUrl } from '../urls';
+import { isRequestedPage, resolveUrl } from '../urls';
 
 type RequestNavigation = (url: string) => void;
 
@@ -18,7 +18,7 @@ function staysInDocument(url: URL): boolean {
 function interceptLinks(requestNavigation: RequestNavigation): void {
   function interceptLinkClick(link: Element, event: Event): void {
     const href = link.getAttribute('href') ?? link.getAttribute('xlink:href');
-    const url = href === null ? null : parseUrl(href);
+    const url = href === null ? null : resolveUrl(href);
     if (event.defaultPrevented || !url)
       return;
     if (link.hasAttribute('download')) {
@@ -50,7 +50,7 @@ function interceptLinks(requestNavigation: RequestNavigation): void {
 function getSubmissionUrl(form: HTMLFormElement, submitter: HTMLElement | null): URL | null {
   const getAttribute = (name: string) => submitter?.getAttribute(`form${name}`) ?? form.getAttribute(name);
   const method = getAttribute('method')?.toLowerCase();
-  const url = parseUrl(getAttribute('action') || location.href);
+  const url = resolveUrl(getAttribute('action') || location.href);
   if (!url || url.protocol === 'javascript:' || method === 'dialog' || isEmbeddedFrameName(getAttribute('target')))
     return null;
   if (method !== 'post') {
@@ -105,7 +105,7 @@ function interceptHistory(options: PageScriptOptions, requestNavigation: Request
   const { replaceState } = History.prototype;
   // The view keeps a single history entry, so that it has nothing to traverse to.
   const updateState: History['replaceState'] = (state, unused, url) => {
-    const nextUrl = parseUrl(String(url ?? location.href));
+    const nextUrl = resolveUrl(String(url ?? location.href));
     if (nextUrl && !isRequestedPage(nextUrl, options))
       requestNavigation(nextUrl.href);
     else
@@ -139,7 +139,7 @@ function interceptLocationChanges(requestNavigation: RequestNavigation): void {
 /** Cancels every navigation that would leave the document, and reports it to the app. */
 export function interceptNavigation(options: PageScriptOptions, postMessage: PostMessage): void {
   const requestNavigation: RequestNavigation = (url) => {
-    const absoluteUrl = parseUrl(url);
+    const absoluteUrl = resolveUrl(url);
     if (absoluteUrl)
       postMessage({ type: 'navigate', url: absoluteUrl.href });
   };

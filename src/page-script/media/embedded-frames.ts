@@ -1,6 +1,6 @@
-import { CONTROL_PAGE_PATH, WEB_UI_PATHS } from '@/lib/indigo/indigo-urls';
+import { CONTROL_PAGE_PATH, PUBLIC_PATH_PREFIX, WEB_UI_PATHS } from '@/lib/indigo/indigo-urls';
 import { isAttributeOverridden, overrideAttribute, restoreAttribute } from '../dom/attribute-override';
-import { isServerUrl, parseUrl } from '../urls';
+import { isServerUrl, resolveUrl } from '../urls';
 
 const ORIGIN_TOKEN = 'allow-same-origin';
 const SANDBOX_TOKENS = ['allow-scripts', 'allow-forms'];
@@ -25,7 +25,7 @@ function hasSource(frame: HTMLIFrameElement): boolean {
 
 /** With the server's origin, such a document could read the secret from its parent. Other server paths need the session. */
 function isPublicServerUrl(url: string): boolean {
-  return isServerUrl(url) && (parseUrl(url)?.pathname.startsWith('/public/') ?? false);
+  return isServerUrl(url) && (resolveUrl(url)?.pathname.startsWith(PUBLIC_PATH_PREFIX) ?? false);
 }
 
 function holdsForbiddenDocument(frame: HTMLIFrameElement): boolean {

@@ -1,11 +1,11 @@
 import type { Rectangle } from '@/lib/page-bridge/geometry';
 import type { PageTransform } from '@/lib/page-bridge/page-transform';
 import { getCenter, intersectRectangles, isSameRectangle, subtractRectangle } from '@/lib/page-bridge/geometry';
-import { toDesignRectangle, toScreenRectangle } from '@/lib/page-bridge/page-transform';
+import { toScreenRectangle } from '@/lib/page-bridge/page-transform';
 import { getAncestry, getPageElements, hasBackgroundColor, hasBackgroundImage } from '../dom/elements';
 import { getPageElementsAt } from '../layout/screen-geometry';
 import { isInteractive, isSmallElement } from '../press/find-control';
-import { getRestingRectangle } from '../press/press-animation';
+import { getDesignRectangle } from '../press/press-animation';
 
 function isVisibleControl(element: Element, transform: PageTransform): boolean {
   const isPainted = element instanceof HTMLImageElement || hasBackgroundColor(element) || hasBackgroundImage(element);
@@ -16,7 +16,7 @@ function isVisibleControl(element: Element, transform: PageTransform): boolean {
 
 /** Returns the design rectangles of the popups and buttons that the page draws on top of `box`. */
 function findControlsAbove(box: Rectangle, transform: PageTransform): Rectangle[] {
-  const entries = getPageElements().map(element => ({ element, rectangle: toDesignRectangle(getRestingRectangle(element), transform) }));
+  const entries = getPageElements().map(element => ({ element, rectangle: getDesignRectangle(element, transform) }));
   const boxElements = entries.filter(({ rectangle }) => isSameRectangle(rectangle, box)).map(({ element }) => element);
   return entries.flatMap(({ element, rectangle }) => {
     const overlap = intersectRectangles(rectangle, box);

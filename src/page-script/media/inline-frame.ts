@@ -4,11 +4,12 @@ import type { Point, Rectangle } from '@/lib/page-bridge/geometry';
 import type { PageTransform } from '@/lib/page-bridge/page-transform';
 import { getDistance, intersectRectangles, isSameRectangle } from '@/lib/page-bridge/geometry';
 import { formatImportantDeclarations } from '@/lib/page-bridge/page-styles';
-import { toDesignRectangle, toScreenRectangle } from '@/lib/page-bridge/page-transform';
+import { toScreenRectangle } from '@/lib/page-bridge/page-transform';
+import { isHttpUrl } from '@/lib/parse-url';
 import { observeMutationsThrottled } from '../dom/mutations';
 import { adoptStyleSheet } from '../dom/style-sheet';
-import { getRestingRectangle } from '../press/press-animation';
-import { isHttpUrl, isServerUrl, parseUrl } from '../urls';
+import { getDesignRectangle } from '../press/press-animation';
+import { isServerUrl, resolveUrl } from '../urls';
 import { getSandboxTokens } from './embedded-frames';
 import { createFrameClipPath } from './frame-clip';
 
@@ -71,14 +72,14 @@ export function createInlineFrame(options: InlineFrameOptions): InlineFrame {
   let frame: FrameShape | null = null;
   let requestCount = 0;
 
-  const getDesignRectangle = (image: Element) => toDesignRectangle(getRestingRectangle(image), getTransform());
-  const isCovering = (image: HTMLImageElement) => frame !== null && isSameRectangle(getDesignRectangle(image), frame.box);
+  const getImageBox = (image: Element) => getDesignRectangle(image, getTransform());
+  const isCovering = (image: HTMLImageElement) => frame !== null && isSameRectangle(getImageBox(image), frame.box);
 
   function findNearestBox(origin: Point): Rectangle | undefined {
     const page = { x: 0, y: 0, ...getTransform().designSize };
     return [...document.images]
       .filter(refreshingImages.isRefreshing)
-      .map(getDesignRectangle)
+      .map(getImageBox)
       .filter(box => intersectRectangles(box, page))
       .sort((first, second) => getDistance(origin, first) - getDistance(origin, second))[0];
   }
@@ -101,7 +102,7 @@ export function createInlineFrame(options: InlineFrameOptions): InlineFrame {
   function showFrame(url: URL, box: Rectangle): void {
     const element = createFrameElement(url);
     element.addEventListener('load', () => hasServerDocument(element) && close());
-    const image = [...document.images].find(candidate => isSameRectangle(getDesignRectangle(candidate), box));
+    const image = [...document.images].find(candidate => isSameRectangle(getImageBox(candidate), box));
     container.textContent = '';
     container.append(element);
     frame = { box, borderRadius: image ? getComputedStyle(image).borderRadius : '0' };
@@ -114,7 +115,7 @@ export function createInlineFrame(options: InlineFrameOptions): InlineFrame {
     await refreshingImages.probeImages();
     if (requestNumber !== requestCount)
       return;
-    const parsedUrl = parseUrl(url);
+    const parsedUrl = resolveUrl(url);
     const box = getConfiguration().frameBox ?? findNearestBox(origin ?? { x: 0, y: 0 });
     if (box && parsedUrl && isHttpUrl(parsedUrl)) {
       showFrame(parsedUrl, box);

@@ -1,7 +1,7 @@
 import type { RefreshPattern } from './refresh-patterns';
 import { observeMutations, observeMutationsThrottled } from '../dom/mutations';
 import { waitWithTimeout } from '../dom/timeout';
-import { isServerUrl, parseUrl } from '../urls';
+import { isServerUrl, resolveUrl } from '../urls';
 import { createRefreshPattern, findReloadPattern, hasRefreshKeyword, matchesRefreshPattern, namesArtworkFile } from './refresh-patterns';
 
 /** In design pixels. A smaller image is an icon. */
@@ -52,7 +52,7 @@ function mayBeCamera(image: HTMLImageElement): boolean {
 /** Returns the previous and the next URL if `record` changes an image's source or swaps one image for another. */
 function getSourceChange({ target, attributeName, oldValue, removedNodes, addedNodes }: MutationRecord): [string, string] | null {
   if (attributeName === 'src' && oldValue && target instanceof HTMLImageElement)
-    return [parseUrl(oldValue)?.href ?? '', target.src];
+    return [resolveUrl(oldValue)?.href ?? '', target.src];
   const [removedNode, addedNode] = [removedNodes[0], addedNodes[0]];
   const isSwap = addedNodes.length === 1 && removedNode instanceof HTMLImageElement && addedNode instanceof HTMLImageElement;
   return isSwap ? [removedNode.src, addedNode.src] : null;

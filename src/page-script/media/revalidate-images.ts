@@ -3,7 +3,7 @@ import { getBackgroundUrls, replaceCssUrls } from '../dom/css-urls';
 import { loadImage } from '../dom/images';
 import { observeMutations } from '../dom/mutations';
 import { waitWithTimeout } from '../dom/timeout';
-import { isServerUrl, parseUrl } from '../urls';
+import { isServerUrl, resolveUrl } from '../urls';
 
 const REVALIDATION_TIMEOUT_MS = 4000;
 const MAX_REVALIDATED_URL_COUNT = 1000;
@@ -16,7 +16,7 @@ function refreshCacheEntry(url: string): Promise<Blob | null> {
 function replaceBackgroundUrls(replacementUrls: Map<string, string>): void {
   for (const style of getPageDeclarations()) {
     const baseUrl = style.parentRule?.parentStyleSheet?.href ?? document.baseURI;
-    const getReplacementUrl = (url: string) => replacementUrls.get(parseUrl(url, baseUrl)?.href ?? '');
+    const getReplacementUrl = (url: string) => replacementUrls.get(resolveUrl(url, baseUrl)?.href ?? '');
     if (getBackgroundUrls(style).some(getReplacementUrl)) {
       const value = replaceCssUrls(style.backgroundImage, url => `url(${JSON.stringify(getReplacementUrl(url) ?? url)})`);
       style.setProperty('background-image', value, style.getPropertyPriority('background-image'));

@@ -1,15 +1,14 @@
 import type { PageTransform } from '@/lib/page-bridge/page-transform';
 import { getArea, isSameRectangle } from '@/lib/page-bridge/geometry';
-import { toDesignRectangle } from '@/lib/page-bridge/page-transform';
 import { getAncestry, getPageElements, isOutOfFlow } from '../dom/elements';
-import { getRestingRectangle } from './press-animation';
+import { getDesignRectangle, getRestingRectangle } from './press-animation';
 import { hasPressHandler, mayHaveUnknownHandlers } from './press-listeners';
 
 const NATIVE_CONTROL_SELECTOR = 'a[href],button,input,select,textarea,summary,img[usemap]';
 
 /** Whether `element` covers under half of the page. A larger one is background. */
 export function isSmallElement(element: Element, transform: PageTransform): boolean {
-  return getArea(toDesignRectangle(getRestingRectangle(element), transform)) < getArea(transform.designSize) / 2;
+  return getArea(getDesignRectangle(element, transform)) < getArea(transform.designSize) / 2;
 }
 
 function hasPointerCursor(element: Element | null): boolean {
@@ -56,10 +55,9 @@ export function findControl(target: Element, transform: PageTransform): Control 
 
 /** Returns the `id` of the control or of an element that has its rectangle, else a key such as `101:40,120,200x96`. */
 export function getElementId({ element, box }: Control, pageId: number, transform: PageTransform): string {
-  const getDesignRectangle = (candidate: Element) => toDesignRectangle(getRestingRectangle(candidate), transform);
-  const rectangle = getDesignRectangle(box);
+  const rectangle = getDesignRectangle(box, transform);
   const markupId = element.id || [...getAncestry(box), ...box.querySelectorAll('[id]')]
-    .find(candidate => candidate.id && isSameRectangle(getDesignRectangle(candidate), rectangle))
+    .find(candidate => candidate.id && isSameRectangle(getDesignRectangle(candidate, transform), rectangle))
     ?.id;
   const { x, y, width, height } = rectangle;
   return markupId || `${pageId}:${Math.round(x)},${Math.round(y)},${Math.round(width)}x${Math.round(height)}`;

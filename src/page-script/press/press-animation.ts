@@ -1,5 +1,7 @@
 import type { Rectangle } from '@/lib/page-bridge/geometry';
+import type { PageTransform } from '@/lib/page-bridge/page-transform';
 import type { PressKeyframes } from '@/lib/page-bridge/press-feedback';
+import { toDesignRectangle } from '@/lib/page-bridge/page-transform';
 import { getScreenRectangle } from '../layout/screen-geometry';
 
 let runningAnimation: Animation | null = null;
@@ -31,4 +33,9 @@ export function getRestingRectangle(element: Element): Rectangle {
   const rectangle = getScreenRectangle(element);
   effect.target = target;
   return rectangle;
+}
+
+/** Returns the resting rectangle of `element` in design coordinates. */
+export function getDesignRectangle(element: Element, transform: PageTransform): Rectangle {
+  return toDesignRectangle(getRestingRectangle(element), transform);
 }

@@ -6,8 +6,7 @@ import { getErrorMessage } from '@/lib/get-error-message';
 import { isSameRectangle } from '@/lib/page-bridge/geometry';
 import { MAX_SNAPSHOT_BYTES } from '@/lib/page-bridge/page-commands';
 import { VIEWPORT_CONTENT } from '@/lib/page-bridge/page-styles';
-import { toDesignRectangle } from '@/lib/page-bridge/page-transform';
-import { getRestingRectangle } from '../press/press-animation';
+import { getDesignRectangle } from '../press/press-animation';
 import { copyCss, copyElement, copyStyleSheet } from './copy-document';
 import { embedImages } from './embed-images';
 
@@ -19,7 +18,7 @@ type SnapshotSources = { context: PageContext; scaler: PageScaler; media: PageMe
 function isCameraImage(image: HTMLImageElement, { context, media }: SnapshotSources): boolean {
   const { frameBox } = context.getConfiguration();
   return media.isLiveImage(image)
-    || (frameBox !== null && isSameRectangle(toDesignRectangle(getRestingRectangle(image), context.getTransform()), frameBox));
+    || (frameBox !== null && isSameRectangle(getDesignRectangle(image, context.getTransform()), frameBox));
 }
 
 function formatDocument(css: string, bodyHtml: string): string {

@@ -3,7 +3,7 @@ import { readCssRules } from '../dom/css-rules';
 import { replaceCssUrls } from '../dom/css-urls';
 import { isRenderable } from '../dom/elements';
 import { createBlankImageUrl } from '../dom/images';
-import { parseUrl } from '../urls';
+import { resolveUrl } from '../urls';
 
 /** None of these can hold a URL to load, a handler or a typed value. */
 const ALLOWED_ATTRIBUTES = new Set([
@@ -22,7 +22,7 @@ export type CopyOptions = {
 
 /** Replaces the URLs in `css`, which can hold the secret, and escapes `<`, which could end a `<style>`. */
 export function copyCss(css: string, baseUrl: string, { secret, getImageValue }: CopyOptions): string {
-  const cssWithoutUrls = replaceCssUrls(css, url => getImageValue(parseUrl(url, baseUrl)?.href ?? ''));
+  const cssWithoutUrls = replaceCssUrls(css, url => getImageValue(resolveUrl(url, baseUrl)?.href ?? ''));
   return redactSecret(cssWithoutUrls, secret).replace(/</g, '\\3c ');
 }
 
