@@ -7,7 +7,8 @@ import { insertBridge } from './insert-bridge';
 /** Creates the iframe for `props.source`. It starts loading when it is attached. */
 export function createFrame(props: PlatformWebViewProps): HTMLIFrameElement {
   const { source = { html: '' }, javaScriptEnabled = true } = props;
-  const scripts: FrameScripts = { beforeContent: props.injectedJavaScriptBeforeContentLoaded, afterLoad: props.injectedJavaScript };
+  const { injectedJavaScriptBeforeContentLoaded: beforeContent = '', injectedJavaScript: afterLoad = '' } = props;
+  const scripts: FrameScripts = afterLoad === beforeContent ? { beforeContent } : { beforeContent, afterLoad };
 
   const frame = document.createElement('iframe');
   frame.name = FRAME_NAME_PREFIX + JSON.stringify(scripts);

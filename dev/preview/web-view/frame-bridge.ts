@@ -4,7 +4,7 @@ import { FRAME_NAME_PREFIX } from './frame-messages';
 
 type PostEvent = (event: FrameEvent) => void;
 
-function runScript(script: string | undefined): void {
+function runScript(script: string): void {
   if (!script)
     return;
   const element = document.createElement('script');
@@ -78,7 +78,7 @@ function installBridge(previewOrigin: string, statusCode: number): void {
   const navigateTo = interceptNavigations(postEvent);
 
   window.addEventListener('load', () => {
-    runScript(scripts.afterLoad);
+    runScript(scripts.afterLoad ?? scripts.beforeContent);
     postEvent({ type: 'loaded' });
   });
   window.addEventListener('message', (event: MessageEvent<FrameCommand>) => {

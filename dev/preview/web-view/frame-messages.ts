@@ -3,7 +3,8 @@ export const FRAME_NAME_PREFIX = 'web-view:';
 
 export const BRIDGE_SCRIPT_PATH = '/preview/frame-bridge.js';
 
-export type FrameScripts = { beforeContent?: string; afterLoad?: string };
+/** A missing `afterLoad` equals `beforeContent`, because the length of the name delays the iframe's request. */
+export type FrameScripts = { beforeContent: string; afterLoad?: string };
 
 export type ForwardedPointer = {
   eventType: string;
