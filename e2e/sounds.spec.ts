@@ -59,7 +59,7 @@ test('a file that the browser cannot decode is named and takes no ID', async ({ 
 
   await pickSoundFiles(page, { 'Broken.mp3': Buffer.from('This is text.'), 'Bell.mp3': readMp3Fixture('success') });
 
-  await expect(page.getByText('“Broken.mp3” cannot be played')).toBeVisible();
+  await expect(page.getByText('“Broken.mp3” can’t be played')).toBeVisible();
   await expect(page.getByRole('button', { name: 'Play Bell' })).toContainText('ID 100');
 });
 

@@ -17,6 +17,11 @@ const ICONS: Record<string, IconOptions> = {
   'splash-icon': { size: 1024, background: 'none', markScale: 0.7, color: ACCENT_COLOR },
 };
 
+/** The rim keeps the white thumb visible on a white card. */
+const SLIDER_THUMB_SVG = `<svg xmlns="http://www.w3.org/2000/svg" width="104" height="104" viewBox="-13 -13 26 26">
+  <circle r="12.25" fill="#FFFFFF" stroke="#B8BCC4" stroke-width="1.5"/>
+</svg>`;
+
 /** Draws a wall panel that casts light up and down. */
 function createIconSvg({ size, background, markScale, color }: IconOptions): string {
   const lightBeam = '<path d="M-15 -16 L-31 -44 H31 L15 -16 Z" fill="url(#light)"/>';
@@ -44,6 +49,8 @@ async function generateIcons(): Promise<void> {
     // The App Store rejects an icon with transparency.
     await page.locator('svg').screenshot({ path: path.join(OUTPUT_DIRECTORY, `${name}.png`), omitBackground: options.background !== 'square' });
   }
+  await page.setContent(SLIDER_THUMB_SVG);
+  await page.locator('svg').screenshot({ path: path.join(OUTPUT_DIRECTORY, 'slider-thumb.png'), omitBackground: true });
   await browser.close();
 }
 

@@ -31,7 +31,6 @@
       --color-card: #ffffff;
       --color-sheet: #f4f6f8;
       --color-raised: #ffffff;
-      --color-thumb: #65a30d;
       --color-foreground: #1b1b1b;
       --color-muted: #5c616a;
       --color-border: #eceef0;
@@ -52,7 +51,6 @@
       --color-card: #1a1a1d;
       --color-sheet: #111114;
       --color-raised: #48484e;
-      --color-thumb: #ffffff;
       --color-foreground: #fafafa;
       --color-muted: #a3a3a3;
       --color-border: #2a2a2e;

@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 import { useEffect, useRef, useState } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { ScopedTheme } from 'uniwind';
-import { EmptyState, Screen, useBackButton } from '@/components/ui';
+import { KioskMessage } from '@/components/kiosk-message';
+import { useBackButton } from '@/components/ui';
 import { getBackoffDelay, MAX_BACKOFF_DELAY_MS } from '@/lib/backoff';
 import { getErrorMessage } from '@/lib/get-error-message';
 import { useAppContext } from '@/stores/app-context';
@@ -17,11 +17,7 @@ function RecoveryScreen({ onRetry }: { onRetry: () => void }) {
   useBackButton(onRetry);
   return (
     <ScopedTheme theme="dark">
-      <Screen>
-        <View className="flex-1 justify-center">
-          <EmptyState icon="restart" tint="accent" title={t('recovery.title')} description={t('recovery.description')} />
-        </View>
-      </Screen>
+      <KioskMessage icon="restart" tone="accent" title={t('recovery.title')} description={t('recovery.description')} />
     </ScopedTheme>
   );
 }

@@ -38,6 +38,11 @@ export function PagePickerSheet({ access, title, selectedIds, onSelect, onClose 
   }, [pages, t]);
 
   const retryButton = <Button label={t('common.retry')} variant="secondary" size="small" isLoading={query.isFetching} onPress={query.refetch} />;
+  const offlineNotice = isShowingSavedPages && (
+    <Notice kind="warning" title={t('connection.picker.offline')} description={t('connection.picker.offlineHelp', { cause: failureText.title })}>
+      {retryButton}
+    </Notice>
+  );
 
   function renderPlaceholder(): ReactNode {
     if (query.isFetching)
@@ -53,12 +58,7 @@ export function PagePickerSheet({ access, title, selectedIds, onSelect, onClose 
 
   return (
     <Sheet title={title} onClose={onClose} isFullHeight>
-      {isShowingSavedPages && (
-        <Notice kind="warning" title={t('connection.picker.offline')} description={t('connection.picker.offlineHelp', { cause: failureText.title })}>
-          {retryButton}
-        </Notice>
-      )}
-      <SearchList items={items} selectedIds={selectedIds} onSelect={onSelect} placeholder={items.length === 0 && renderPlaceholder()} />
+      <SearchList items={items} selectedIds={selectedIds} onSelect={onSelect} placeholder={items.length === 0 && renderPlaceholder()} notice={offlineNotice} />
     </Sheet>
   );
 }

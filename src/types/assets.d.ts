@@ -1,7 +1,7 @@
 declare module '*.css';
 
 declare module '*.png' {
-  const assetModule: number;
+  const assetModule: import('react-native').ImageSourcePropType;
   export default assetModule;
 }
 

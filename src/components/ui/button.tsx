@@ -7,10 +7,10 @@ import { Spinner } from './spinner';
 import { Text } from './text';
 
 const buttonStyles = tv({
-  base: 'flex-row items-center justify-center gap-2 rounded-2xl active:opacity-70',
+  base: 'flex-row items-center justify-center gap-2 active:opacity-70',
   variants: {
     variant: { primary: 'bg-accent', secondary: 'bg-control', danger: 'bg-danger-surface', link: '' },
-    size: { large: 'min-h-14 px-5 py-2', small: 'min-h-11 min-w-11 px-4 py-1.5' },
+    size: { large: 'min-h-14 rounded-2xl px-5 py-2', small: 'min-h-11 min-w-11 rounded-xl px-4 py-1.5' },
     isDimmed: { true: 'opacity-60' },
   },
 });

@@ -11,19 +11,28 @@ export function Separator({ hasIconInset = false }: { hasIconInset?: boolean }) 
   return <View className={`h-px bg-border ${hasIconInset ? 'ml-16' : 'ml-4'}`} />;
 }
 
-type GroupProps = {
-  label?: string;
-  footer?: string;
-  /** Aligns the separators with the text of rows that have an icon tile. */
-  hasIconInset?: boolean;
-  children: ReactNode;
-};
+type CaptionedProps = { label?: string; footer?: string; children: ReactNode };
 
-/** A labelled card that puts a separator between its direct children. */
-export function Group({ label, footer, hasIconInset, children }: GroupProps) {
+/** Puts a heading above `children` and help text below them. */
+export function Captioned({ label, footer, children }: CaptionedProps) {
   return (
     <View className="gap-2">
       {label !== undefined && <Text role="heading" variant="group" tone="muted" className="px-4">{label}</Text>}
+      {children}
+      {footer !== undefined && <Text variant="help" tone="muted" className="px-4">{footer}</Text>}
+    </View>
+  );
+}
+
+type GroupProps = CaptionedProps & {
+  /** Aligns the separators with the text of rows that have an icon tile. */
+  hasIconInset?: boolean;
+};
+
+/** A captioned card that puts a separator between its direct children. */
+export function Group({ label, footer, hasIconInset, children }: GroupProps) {
+  return (
+    <Captioned label={label} footer={footer}>
       <Card>
         {Children.toArray(children).filter(isValidElement).map((child, index) => (
           <Fragment key={child.key}>
@@ -32,7 +41,6 @@ export function Group({ label, footer, hasIconInset, children }: GroupProps) {
           </Fragment>
         ))}
       </Card>
-      {footer !== undefined && <Text variant="help" tone="muted" className="px-4">{footer}</Text>}
-    </View>
+    </Captioned>
   );
 }

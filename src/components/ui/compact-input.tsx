@@ -1,6 +1,7 @@
 import type { TextInputProps } from 'react-native';
-import { TextInput, useWindowDimensions } from 'react-native';
+import { TextInput } from 'react-native';
 import { INPUT_DEFAULTS } from './text-field';
+import { useTextScale } from './use-text-scale';
 
 type CompactInputProps = Omit<TextInputProps, 'style' | 'className'> & {
   label: string;
@@ -11,7 +12,7 @@ type CompactInputProps = Omit<TextInputProps, 'style' | 'className'> & {
 
 /** A short input for the end of a `Row`, which shows its error. */
 export function CompactInput({ label, isInvalid = false, width = 76, ...inputProps }: CompactInputProps) {
-  const { fontScale } = useWindowDimensions();
+  const textScale = useTextScale();
   return (
     <TextInput
       aria-label={label}
@@ -19,7 +20,7 @@ export function CompactInput({ label, isInvalid = false, width = 76, ...inputPro
       returnKeyType="done"
       {...INPUT_DEFAULTS}
       {...inputProps}
-      style={{ width: width * Math.min(fontScale, INPUT_DEFAULTS.maxFontSizeMultiplier) }}
+      style={{ width: width * textScale }}
       className={`min-h-11 rounded-xl border bg-control px-2 py-0 text-center font-inter-semibold text-[15px] text-foreground outline-0 ${isInvalid ? 'border-offline' : 'border-transparent focus:border-accent-text'}`}
     />
   );

@@ -3,6 +3,10 @@ import type { Tone } from './text';
 import { Pressable, View } from 'react-native';
 import { Icon } from './icon';
 import { Text } from './text';
+import { useTextScale } from './use-text-scale';
+
+/** A `Row` moves its controls below a label that would get less. */
+const MIN_LABEL_WIDTH = 96;
 
 export const ROW_CLASS_NAME = 'min-h-15 flex-row items-center gap-3 px-4 py-2.5';
 
@@ -11,13 +15,17 @@ export type RowLabelProps = {
   titleTone?: Tone;
   description?: string;
   descriptionTone?: Tone;
+  /** Truncates `description` to one line, or to two with enlarged text. */
+  isDescriptionTruncated?: boolean;
 };
 
-export function RowLabel({ title, titleTone, description, descriptionTone = 'muted' }: RowLabelProps) {
+export function RowLabel({ title, titleTone, description, descriptionTone = 'muted', isDescriptionTruncated = false }: RowLabelProps) {
+  const textScale = useTextScale();
+  const descriptionLineCount = isDescriptionTruncated ? Math.ceil(textScale) : undefined;
   return (
-    <View className="grow basis-24">
+    <View className="shrink grow" style={{ flexBasis: MIN_LABEL_WIDTH * textScale }}>
       <Text variant="row" tone={titleTone}>{title}</Text>
-      {description !== undefined && <Text variant="help" tone={descriptionTone}>{description}</Text>}
+      {description !== undefined && <Text variant="help" tone={descriptionTone} numberOfLines={descriptionLineCount}>{description}</Text>}
     </View>
   );
 }

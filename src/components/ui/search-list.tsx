@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { FlashList } from '@shopify/flash-list';
 import { useDeferredValue, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { TextInput, View } from 'react-native';
+import { ScrollView, TextInput, View } from 'react-native';
 import { Card, Separator } from './card';
 import { EmptyState } from './empty-state';
 import { Icon } from './icon';
@@ -18,6 +18,8 @@ type SearchListProps = {
   onSelect: (id: number) => void;
   /** Replaces the list, for its loading, empty, error and offline states. */
   placeholder?: ReactNode;
+  /** Scrolls with the list, so that it leaves room for the items in a low window. */
+  notice?: ReactNode;
 };
 
 /** Ignores letter case, accents and the underscores of Indigo's variable names. */
@@ -26,7 +28,7 @@ function normalizeText(text: string): string {
 }
 
 /** A virtualized list that is searched by title and ID. Render it in a full-height `Sheet`. */
-export function SearchList({ items, selectedIds, onSelect, placeholder }: SearchListProps) {
+export function SearchList({ items, selectedIds, onSelect, placeholder, notice }: SearchListProps) {
   const { t } = useTranslation();
   const [query, setQuery] = useState('');
   const deferredQuery = useDeferredValue(query);
@@ -37,7 +39,7 @@ export function SearchList({ items, selectedIds, onSelect, placeholder }: Search
   }, [searchIndex, deferredQuery]);
 
   if (placeholder)
-    return <Card>{placeholder}</Card>;
+    return <Card className="flex-1"><ScrollView contentContainerClassName="grow justify-center">{placeholder}</ScrollView></Card>;
 
   return (
     <>
@@ -59,6 +61,7 @@ export function SearchList({ items, selectedIds, onSelect, placeholder }: Search
           data={matches}
           keyExtractor={item => String(item.id)}
           keyboardShouldPersistTaps="handled"
+          ListHeaderComponent={notice ? <View className="p-2">{notice}</View> : null}
           ItemSeparatorComponent={Separator}
           ListEmptyComponent={<EmptyState icon="magnify" title={t('common.noMatches')} description={t('common.noMatchesHelp')} />}
           renderItem={({ item: { id, ...rowProps } }) => {

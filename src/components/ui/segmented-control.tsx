@@ -11,7 +11,7 @@ type SegmentedControlProps<Value> = {
 
 export function SegmentedControl<Value extends string>({ label, options, value, onChange, className = '' }: SegmentedControlProps<Value>) {
   return (
-    <View role="radiogroup" aria-label={label} className={`max-w-full flex-row rounded-[14px] bg-control ${className}`}>
+    <View role="radiogroup" aria-label={label} className={`max-w-full flex-row flex-wrap rounded-[14px] bg-control ${className}`}>
       {options.map((option) => {
         const isChecked = option.value === value;
         return (

@@ -43,6 +43,7 @@ function Handle() {
 
 type SheetProps = {
   title: string;
+  subtitle?: string;
   /** Called when the user dismisses the sheet. The parent must then stop rendering it. */
   onClose: () => void;
   /** Fills the screen's height and leaves scrolling to `children`, for a virtualized list. */
@@ -53,7 +54,7 @@ type SheetProps = {
 };
 
 /** A bottom sheet that is open while it is rendered. It needs a `SheetHost` above it. */
-export function Sheet({ title, onClose, isFullHeight = false, hasDraft = false, children }: SheetProps) {
+export function Sheet({ title, subtitle, onClose, isFullHeight = false, hasDraft = false, children }: SheetProps) {
   const { t } = useTranslation();
   const modalRef = useRef<BottomSheetModal>(null);
   const scrollRef = useRef<BottomSheetScrollViewMethods>(null);
@@ -78,7 +79,10 @@ export function Sheet({ title, onClose, isFullHeight = false, hasDraft = false, 
   const content = (
     <View ref={contentRef} role="dialog" aria-label={title} aria-modal className={`gap-4 px-4 ${isFullHeight ? 'flex-1' : ''}`} style={{ paddingBottom }}>
       <View className="flex-row items-center gap-3 pl-1">
-        <Text role="heading" variant="heading" className="flex-1">{title}</Text>
+        <View className="flex-1">
+          <Text role="heading" variant="heading">{title}</Text>
+          {subtitle !== undefined && <Text variant="help" tone="muted">{subtitle}</Text>}
+        </View>
         <IconButton icon="close" label={t('common.close')} onPress={onClose} hasBackground />
       </View>
       {children}

@@ -1,10 +1,18 @@
+import type { ImageURISource } from 'react-native';
 import type { RowLabelProps } from './row';
 import Slider from '@react-native-community/slider';
 import { useState } from 'react';
 import { View } from 'react-native';
+import thumbImage from '../../../assets/images/slider-thumb.png';
 import { Row } from './row';
 import { Text } from './text';
+import { useTextScale } from './use-text-scale';
 import { useThemeColor } from './use-theme-color';
+
+/** A row with less room beside its label gives the slider a line of its own. */
+const CONTROL_WIDTH = 320;
+/** Fits "100%", so that the track keeps its length during a drag. */
+const MIN_VALUE_WIDTH = 48;
 
 type SliderRowProps = RowLabelProps & {
   value: number;
@@ -25,6 +33,7 @@ function roundSliderValue(value: number): number {
 export function SliderRow({ value, range, step, formatValue, onDrag, onCommit, ...labelProps }: SliderRowProps) {
   const [draggedValue, setDraggedValue] = useState<number | null>(null);
   const [isDragging, setIsDragging] = useState(false);
+  const textScale = useTextScale();
   const shownValue = draggedValue ?? value;
 
   function commitValue(sliderValue: number): void {
@@ -43,7 +52,7 @@ export function SliderRow({ value, range, step, formatValue, onDrag, onCommit, .
 
   return (
     <Row {...labelProps}>
-      <View className="grow basis-60 flex-row items-center gap-2 lg:max-w-76">
+      <View className="shrink grow flex-row items-center gap-2 lg:max-w-88" style={{ flexBasis: CONTROL_WIDTH * textScale }}>
         <Slider
           accessibilityLabel={labelProps.title}
           aria-valuenow={Math.round(((shownValue - range.min) / (range.max - range.min)) * 100)}
@@ -54,15 +63,16 @@ export function SliderRow({ value, range, step, formatValue, onDrag, onCommit, .
           maximumValue={range.max}
           step={step}
           tapToSeek
+          // The library documents any image source, but its type omits bundled images.
+          thumbImage={thumbImage as ImageURISource}
           thumbSize={26}
           minimumTrackTintColor={useThemeColor('accent')}
           maximumTrackTintColor={useThemeColor('track')}
-          thumbTintColor={useThemeColor('thumb')}
           onSlidingStart={() => setIsDragging(true)}
           onValueChange={handleValueChange}
           onSlidingComplete={commitValue}
         />
-        <Text tone="muted" className="min-w-12 text-right tabular-nums">{formatValue(shownValue)}</Text>
+        <Text tone="muted" className="text-right tabular-nums" style={{ minWidth: MIN_VALUE_WIDTH * textScale }}>{formatValue(shownValue)}</Text>
       </View>
     </Row>
   );

@@ -7,13 +7,14 @@ import { tv } from 'tailwind-variants/lite';
 import { IconButton } from './button';
 import { FieldError } from './row';
 import { Text } from './text';
+import { MAX_TEXT_SCALE } from './use-text-scale';
 
 export const INPUT_DEFAULTS = {
   autoCapitalize: 'none',
   autoCorrect: false,
   autoComplete: 'off',
   disableFullscreenUI: true,
-  maxFontSizeMultiplier: 2,
+  maxFontSizeMultiplier: MAX_TEXT_SCALE,
   placeholderTextColorClassName: 'accent-muted',
   cursorColorClassName: 'accent-accent-text',
 } satisfies TextInputProps;
@@ -25,7 +26,7 @@ const frameStyles = tv({
   },
 });
 
-export type TextFieldProps = Omit<TextInputProps, 'style'> & {
+export type TextFieldProps = Omit<TextInputProps, 'style' | 'className'> & {
   label: string;
   error?: string;
   /** Marks the field as the cause of an error that is shown elsewhere. */
@@ -35,12 +36,12 @@ export type TextFieldProps = Omit<TextInputProps, 'style'> & {
   trailing?: ReactNode;
 };
 
-export function TextField({ label, error, isInvalid = false, help, trailing, className = '', onFocus, onBlur, ...inputProps }: TextFieldProps) {
+export function TextField({ label, error, isInvalid = false, help, trailing, onFocus, onBlur, ...inputProps }: TextFieldProps) {
   const inputRef = useRef<TextInput>(null);
   const [isFocused, setIsFocused] = useState(false);
   const focusState = isFocused ? 'focused' : 'idle';
   return (
-    <View className={`gap-1.5 ${className}`}>
+    <View className="gap-1.5">
       <View className={frameStyles({ state: error || isInvalid ? 'invalid' : focusState })}>
         <Pressable accessible={false} tabIndex={-1} onPress={() => inputRef.current?.focus()} className="flex-1 py-2 pr-3">
           <Text aria-hidden variant="caption" tone="muted">{label}</Text>

@@ -2,6 +2,10 @@ import type { TextProps as NativeTextProps } from 'react-native';
 import type { VariantProps } from 'tailwind-variants/lite';
 import { Text as NativeText } from 'react-native';
 import { tv } from 'tailwind-variants/lite';
+import { MAX_TEXT_SCALE } from './use-text-scale';
+
+/** As in the systems' own apps, titles grow less than body text, so that a word still fits a line. */
+const MAX_TITLE_SCALE = 1.4;
 
 const textStyles = tv({
   variants: {
@@ -34,5 +38,6 @@ export type Tone = NonNullable<VariantProps<typeof textStyles>['tone']>;
 
 /** Set size and colour through `variant` and `tone`. `className` is for layout. */
 export function Text({ variant, tone, className, ...props }: NativeTextProps & VariantProps<typeof textStyles>) {
-  return <NativeText maxFontSizeMultiplier={2} className={textStyles({ variant, tone, className })} {...props} />;
+  const isTitle = variant === 'headline' || variant === 'title' || variant === 'heading';
+  return <NativeText maxFontSizeMultiplier={isTitle ? MAX_TITLE_SCALE : MAX_TEXT_SCALE} className={textStyles({ variant, tone, className })} {...props} />;
 }

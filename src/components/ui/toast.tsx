@@ -15,7 +15,7 @@ function Toast({ message }: MessageComponentProps) {
   const isError = message.type === 'danger';
   return (
     <View className="items-center px-4" style={{ paddingTop: useSafeAreaInsets().top + 12 }}>
-      <View role="alert" className="max-w-full flex-row items-center gap-2 rounded-2xl border border-border bg-raised px-4 py-3 shadow-lg">
+      <View role="alert" className="min-h-14 w-full max-w-110 flex-row items-center gap-3 rounded-2xl border border-border bg-raised px-4 py-2 shadow-lg">
         <Icon name={isError ? 'alert-circle' : 'check-circle'} tone={isError ? 'danger' : 'accent'} />
         <Text variant="row" className="shrink">{message.message}</Text>
       </View>

@@ -21,6 +21,7 @@ function SectionRow({ sectionId, selectedId, onSelect }: Omit<SectionListProps, 
       leading={<IconTile name={icon} tint={tint} />}
       title={t(`settings.sections.${sectionId}`)}
       description={useSummary()}
+      isDescriptionTruncated
       accessory={selectedId === null ? 'chevron' : 'none'}
       isSelected={sectionId === selectedId}
       onPress={() => onSelect(sectionId)}

@@ -12,7 +12,7 @@ function ChangeRow({ change, showsPreviousText }: { change: SettingChange; shows
   return (
     <View accessible className="gap-0.5 px-4 py-2.5">
       <Text variant="caption" tone="muted">{change.label}</Text>
-      <View className="flex-row flex-wrap items-baseline justify-between gap-x-3">
+      <View className="flex-row flex-wrap items-baseline gap-x-2">
         <Text variant="row" className="shrink">{change.nextText}</Text>
         {showsPreviousText && <Text variant="help" tone="muted" className="shrink">{t('backup.preview.previous', { value: change.previousText })}</Text>}
       </View>

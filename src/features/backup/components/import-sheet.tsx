@@ -2,7 +2,7 @@ import type { Backup } from '../backup-schema';
 import type { SoundName } from '../hooks/use-change-vocabulary';
 import type { FailureReason } from '@/lib/indigo/indigo-error';
 import { useTranslation } from 'react-i18next';
-import { Button, Group, Notice, SecretField, Sheet, showToast, SwitchRow, Text } from '@/components/ui';
+import { Button, Group, Notice, SecretField, Sheet, showToast, SwitchRow } from '@/components/ui';
 import { useFailureText } from '@/components/use-failure-text';
 import { getServerOrigin } from '@/lib/indigo/server-access';
 import { useRuntime } from '@/stores/app-context';
@@ -37,8 +37,7 @@ export function ImportSheet({ fileName, backup, soundNames, onClose }: ImportShe
   ].filter(option => option !== false);
 
   return (
-    <Sheet title={t('backup.preview.title')} onClose={onClose} hasDraft={isSecretRequired}>
-      <Text variant="help" tone="muted" className="-mt-5 px-1">{fileName}</Text>
+    <Sheet title={t('backup.preview.title')} subtitle={fileName} onClose={onClose} hasDraft={isSecretRequired}>
       <ChangeList changes={changes} showsPreviousText={isConfigured} />
       <SoundNotices plan={plan} />
       {options.length > 0 && (

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { Button, Notice } from '@/components/ui';
+import { Banner } from '@/components/ui';
 import { useConnectionStatus } from '../hooks/use-connection-status';
 
 /** Shown in Settings for the failures that only the owner can fix. `onPress` opens the Connection section. */
@@ -8,9 +8,5 @@ export function ConnectionBanner({ onPress }: { onPress: () => void }) {
   const status = useConnectionStatus();
   if (status !== 'authFailed' && status !== 'secretMissing')
     return null;
-  return (
-    <Notice kind="error" title={t(`connection.banner.${status}.title`)} description={t(`connection.banner.${status}.description`)}>
-      <Button label={t('connection.banner.action')} variant="secondary" size="small" onPress={onPress} />
-    </Notice>
-  );
+  return <Banner tone="danger" icon="alert-circle" title={t(`connection.banner.${status}.title`)} description={t(`connection.banner.${status}.description`)} onPress={onPress} />;
 }

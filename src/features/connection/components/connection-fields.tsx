@@ -6,7 +6,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { PagePickerSheet } from '@/components/page-picker-sheet';
-import { Button, Card, FieldError, SecretField, SegmentedControl, SwitchRow, TextField } from '@/components/ui';
+import { Button, Card, FieldError, SecretField, SegmentedControl, SwitchRow, TextField, useTextScale } from '@/components/ui';
 import { parseObjectId } from '@/lib/indigo/object-id';
 import { SECRET_MASK } from '@/lib/indigo/redact-secret';
 import { getReusableSecret } from '../connection-form-schema';
@@ -14,6 +14,8 @@ import { isPastedText } from '../is-pasted-text';
 
 const AUTH_TYPES = ['apiKey', 'localSecret'] as const;
 const SAVED_SECRET_PLACEHOLDER = SECRET_MASK.repeat(4);
+const MIN_HOST_WIDTH = 180;
+const PORT_WIDTH = 92;
 
 type FieldsProps = { state: ConnectionFormState };
 
@@ -33,6 +35,7 @@ function AddressFields({ state: { form, applyAddress, failureReason } }: FieldsP
   const host = useField({ form, name: 'host' });
   const port = useField({ form, name: 'port' });
   const useHttps = useField({ form, name: 'useHttps' });
+  const textScale = useTextScale();
   const hostError = useVisibleError(host);
   const portError = useVisibleError(port);
   const isAddressWrong = failureReason === 'unreachable' || failureReason === 'unexpectedReply' || failureReason === 'redirected';
@@ -53,24 +56,21 @@ function AddressFields({ state: { form, applyAddress, failureReason } }: FieldsP
   return (
     <>
       <View className="gap-1.5">
-        <View className="flex-row gap-3">
-          <TextField
-            label={t('connection.fields.host')}
-            placeholder={t('connection.fields.hostPlaceholder')}
-            inputMode="url"
-            value={host.state.value}
-            onChangeText={handleHostChange}
-            onBlur={handleHostBlur}
-            isInvalid={isAddressWrong || hostError !== undefined}
-            className="flex-[7]"
-          />
-          <TextField
-            label={t('connection.fields.port')}
-            inputMode="numeric"
-            {...getInputProps(port)}
-            isInvalid={isAddressWrong || portError !== undefined}
-            className="max-w-36 flex-[3]"
-          />
+        <View className="flex-row flex-wrap gap-3">
+          <View className="shrink grow" style={{ flexBasis: MIN_HOST_WIDTH * textScale }}>
+            <TextField
+              label={t('connection.fields.host')}
+              placeholder={t('connection.fields.hostPlaceholder')}
+              inputMode="url"
+              value={host.state.value}
+              onChangeText={handleHostChange}
+              onBlur={handleHostBlur}
+              isInvalid={isAddressWrong || hostError !== undefined}
+            />
+          </View>
+          <View style={{ width: PORT_WIDTH * textScale }}>
+            <TextField label={t('connection.fields.port')} inputMode="numeric" {...getInputProps(port)} isInvalid={isAddressWrong || portError !== undefined} />
+          </View>
         </View>
         <FieldError message={hostError} className="px-4" />
         <FieldError message={portError} className="px-4" />

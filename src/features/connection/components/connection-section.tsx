@@ -1,7 +1,6 @@
 import type { ConnectionController } from '../connection-controller';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { showToast, Text } from '@/components/ui';
+import { Captioned, showToast } from '@/components/ui';
 import { ConnectionForm } from './connection-form';
 import { ConnectionStatusCard } from './connection-status-card';
 
@@ -10,12 +9,9 @@ export function ConnectionSection({ controller }: { controller: ConnectionContro
   return (
     <>
       <ConnectionStatusCard onReconnect={controller.reconnect} />
-      <View className="gap-2">
-        <Text role="heading" variant="group" tone="muted" className="px-4">{t('connection.serverGroup')}</Text>
-        <ConnectionForm saveLabel={t('common.save')} onSaved={() => showToast(t('connection.save.done'))}>
-          <Text variant="help" tone="muted" className="px-4">{t('connection.save.hint')}</Text>
-        </ConnectionForm>
-      </View>
+      <Captioned label={t('connection.serverGroup')} footer={t('connection.save.hint')}>
+        <ConnectionForm saveLabel={t('common.save')} onSaved={() => showToast(t('connection.save.done'))} />
+      </Captioned>
     </>
   );
 }

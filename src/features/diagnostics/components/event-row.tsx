@@ -1,13 +1,15 @@
 import type { SocketEvent } from '@/stores/event-log';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { IconTile, Text } from '@/components/ui';
+import { IconTile, Text, useTextScale } from '@/components/ui';
 import { useFormatTime } from '@/components/use-format-time';
 import { describeEvent } from '../describe-event';
 import { isSameDay } from '../event-history';
 import { EVENT_STYLES, SEVERITY_TINTS } from '../event-styles';
 import { useEventVocabulary } from '../hooks/use-event-vocabulary';
 import { AllowPageButton } from './allow-page-button';
+
+const MIN_TITLE_WIDTH = 120;
 
 function RepeatCount({ event: { count, at, firstAt } }: { event: SocketEvent }) {
   const { t } = useTranslation();
@@ -25,6 +27,7 @@ export function EventRow({ event, isLast }: { event: SocketEvent; isLast: boolea
   const formatTime = useFormatTime();
   const { title, description } = describeEvent(event, useEventVocabulary());
   const { icon, severity } = EVENT_STYLES[event.code];
+  const titleBasis = MIN_TITLE_WIDTH * useTextScale();
 
   return (
     <View className="flex-row gap-3">
@@ -34,8 +37,8 @@ export function EventRow({ event, isLast }: { event: SocketEvent; isLast: boolea
       </View>
       <View className={`flex-1 items-start gap-2 ${isLast ? '' : 'pb-5'}`}>
         <View accessible className="items-start self-stretch">
-          <View className="flex-row items-baseline gap-3 self-stretch">
-            <Text variant="row" className="flex-1">{title}</Text>
+          <View className="flex-row flex-wrap items-baseline gap-x-3 self-stretch">
+            <Text variant="row" className="shrink grow" style={{ flexBasis: titleBasis }}>{title}</Text>
             <Text variant="help" tone="muted" className="tabular-nums">{formatTime(event.at)}</Text>
           </View>
           <Text variant="help" tone="muted" className="self-stretch">{description}</Text>

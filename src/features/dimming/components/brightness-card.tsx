@@ -1,7 +1,7 @@
 import type { BrightnessState } from '../resolve-brightness';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Card, Text } from '@/components/ui';
+import { Card, Text, useTextScale } from '@/components/ui';
 import { useFormatTime } from '@/components/use-format-time';
 import { useNow } from '@/components/use-now';
 import { formatPercent } from '@/lib/format-percent';
@@ -13,6 +13,7 @@ import { resolveBrightness } from '../resolve-brightness';
 import { DayChart } from './day-chart';
 
 const REFRESH_INTERVAL_MS = 5000;
+const MIN_SOURCE_WIDTH = 112;
 
 function useNextChangeText({ source, value, nextChange }: BrightnessState): string {
   const { t } = useTranslation();
@@ -32,15 +33,16 @@ export function BrightnessCard() {
   const brightness = resolveBrightness(inputs);
   const nextChangeText = useNextChangeText(brightness);
   const summary = useDimmingSummary();
+  const flexBasis = MIN_SOURCE_WIDTH * useTextScale();
 
   return (
     <Card className="gap-3 p-5">
-      <View className="flex-row items-center justify-between gap-4">
+      <View className="flex-row flex-wrap items-center gap-x-4 gap-y-1">
         <View>
           <Text variant="help" tone="muted">{t('dimming.now')}</Text>
           <Text testID="brightness-now" variant="headline" className="tabular-nums">{formatPercent(brightness.value)}</Text>
         </View>
-        <View className="flex-1">
+        <View className="shrink grow" style={{ flexBasis }}>
           <Text variant="strong" className="text-right">{t(`dimming.source.${brightness.source}`)}</Text>
           <Text variant="help" tone="muted" className="text-right">{nextChangeText}</Text>
         </View>

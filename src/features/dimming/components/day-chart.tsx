@@ -7,7 +7,7 @@ import { useAppContext } from '@/stores/app-context';
 const MAX_BAR_HEIGHT = 80;
 const MIN_BAR_HEIGHT = 4;
 
-/** Each inner label is centred on its hour. */
+/** Each inner label is centered on its hour. */
 const TICK_LAYOUTS = {
   start: 'w-1/6',
   morning: 'w-1/6 text-center',

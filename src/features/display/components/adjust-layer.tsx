@@ -22,7 +22,7 @@ function createMoveStep(x: number, y: number): PlacementUpdate {
   return placement => movePlacement(placement, { x, y });
 }
 
-/** Scales about the centre of the page, so that the offsets stay. */
+/** Scales about the center of the page, so that the offsets stay. */
 function createScaleStep(step: number): PlacementUpdate {
   return placement => scalePlacement(placement, placement.scale + step, { x: placement.offsetX, y: placement.offsetY });
 }

@@ -2,7 +2,7 @@ import type { PageLayout, PageTransform } from '@/lib/page-bridge/page-transform
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { usePageCapture } from '@/components/page-capture';
-import { Button, Card, Text } from '@/components/ui';
+import { Button, Card, Text, useTextScale } from '@/components/ui';
 import { useGetPageName } from '@/components/use-get-page-name';
 import { formatPercent } from '@/lib/format-percent';
 import { useSession } from '@/stores/app-context';
@@ -10,6 +10,8 @@ import { usePageTransform } from '../hooks/use-page-transform';
 import { getPageRectangle, getVisiblePercent } from '../page-coverage';
 import { AdjustLayer } from './adjust-layer';
 import { ScreenMiniature } from './screen-miniature';
+
+const MIN_STATUS_WIDTH = 144;
 
 function PageStatus({ pageId, transform }: { pageId: number; transform: PageTransform }) {
   const { t } = useTranslation();
@@ -43,11 +45,12 @@ export function DisplayOverview({ layout }: { layout: PageLayout }) {
   const { openCaptureLayer } = usePageCapture();
   const pageId = useSession(session => session.visiblePage?.pageId);
   const transform = usePageTransform(layout);
+  const flexBasis = MIN_STATUS_WIDTH * useTextScale();
 
   return (
     <Card className="flex-row flex-wrap items-center justify-center gap-x-5 gap-y-4 p-5">
       <ScreenMiniature pageRectangle={transform && getPageRectangle(transform)} />
-      <View className="grow basis-44 gap-1">
+      <View className="shrink grow gap-1" style={{ flexBasis }}>
         {pageId !== undefined && transform ? <PageStatus pageId={pageId} transform={transform} /> : <NoPageStatus />}
         <Button
           label={t('display.adjust.open')}

@@ -1,7 +1,7 @@
 import type { VisiblePageBridge } from '@/lib/page-bridge/page-messages';
 import { Fragment, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ConfirmSheet, Group, IconTile, PressableRow, showToast } from '@/components/ui';
+import { ConfirmSheet, Group, IconTile, PressableRow } from '@/components/ui';
 import { useAppContext, useSettings } from '@/stores/app-context';
 import { DEFAULT_SETTINGS } from '@/stores/settings-schema';
 import { DisplayOverview } from './display-overview';
@@ -9,12 +9,7 @@ import { FrameBoxGroup } from './frame-box-group';
 import { PositionGroup } from './position-group';
 import { SizeGroup } from './size-group';
 
-type DisplaySectionProps = {
-  bridge: VisiblePageBridge;
-  reloadPage: () => void;
-};
-
-export function DisplaySection({ bridge, reloadPage }: DisplaySectionProps) {
+export function DisplaySection({ bridge }: { bridge: VisiblePageBridge }) {
   const { t } = useTranslation();
   const { updateSettings } = useAppContext().stores;
   const display = useSettings(settings => settings.display);
@@ -28,11 +23,6 @@ export function DisplaySection({ bridge, reloadPage }: DisplaySectionProps) {
     setResetCount(resetCount + 1);
   }
 
-  function startReload(): void {
-    reloadPage();
-    showToast(t('display.reload.started'));
-  }
-
   return (
     <>
       <DisplayOverview layout={{ ...display, scale: draggedScale ?? display.scale }} />
@@ -41,20 +31,13 @@ export function DisplaySection({ bridge, reloadPage }: DisplaySectionProps) {
         <SizeGroup onScaleDrag={setDraggedScale} />
         <PositionGroup />
       </Fragment>
-      <Group hasIconInset>
+      <Group>
         <PressableRow
           leading={<IconTile name="backup-restore" tint="orange" />}
           title={t('display.reset.title')}
           description={t('display.reset.description')}
           accessory="none"
           onPress={() => setIsConfirmingReset(true)}
-        />
-        <PressableRow
-          leading={<IconTile name="refresh" tint="green" />}
-          title={t('display.reload.title')}
-          description={t('display.reload.description')}
-          accessory="none"
-          onPress={startReload}
         />
       </Group>
       <FrameBoxGroup bridge={bridge} />

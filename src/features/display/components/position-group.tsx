@@ -16,7 +16,7 @@ function OffsetRow() {
   const offsetY = useLengthField('offsetY', t('display.position.offsetY'));
   return (
     <Row title={t('display.position.offset')} description={t('display.position.offsetHelp')} error={offsetX.error ?? offsetY.error}>
-      <View className="flex-row items-center gap-2">
+      <View className="shrink flex-row flex-wrap items-center gap-2">
         <Text aria-hidden variant="help" tone="muted">{t('display.position.axisX')}</Text>
         <CompactInput label={offsetX.label} keyboardType={keyboardType} width={OFFSET_INPUT_WIDTH} {...offsetX.inputProps} />
         <Text aria-hidden variant="help" tone="muted">{t('display.position.axisY')}</Text>

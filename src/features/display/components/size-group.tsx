@@ -27,7 +27,7 @@ function PageSizeRow() {
   return (
     <View>
       <Row title={t('display.size.pageSize')} description={t(isCustom ? 'display.size.customHelp' : 'display.size.detectedHelp')} error={width.error ?? height.error}>
-        <View className="flex-row items-center gap-2">
+        <View className="shrink flex-row flex-wrap items-center gap-2">
           <CompactInput label={width.label} keyboardType="number-pad" placeholder={getPlaceholder(detectedSize?.width)} {...width.inputProps} />
           <Text aria-hidden tone="muted">×</Text>
           <CompactInput label={height.label} keyboardType="number-pad" placeholder={getPlaceholder(detectedSize?.height)} {...height.inputProps} />

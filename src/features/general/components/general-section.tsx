@@ -25,7 +25,7 @@ export function GeneralSection({ backupGroup, deleteSoundFiles }: GeneralSection
             label={t('general.appearance.title')}
             options={APPEARANCES.map(value => ({ value, label: t(`general.appearance.${value}`) }))}
             value={appearance}
-            className="grow basis-64 lg:max-w-76"
+            className="shrink grow basis-80 lg:max-w-88"
             onChange={value => context.stores.updateSettings('general', { appearance: value })}
           />
         </Row>

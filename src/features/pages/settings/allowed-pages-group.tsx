@@ -1,13 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { PagePickerSheet } from '@/components/page-picker-sheet';
-import { Button, CompactInput, ConfirmSheet, Group, IconButton, IconTile, PressableRow, Row, showToast, useDraftText } from '@/components/ui';
+import { AddRow, Button, ConfirmSheet, Group, IconButton, IconTile, IdRow, Row, showToast, useDraftText } from '@/components/ui';
 import { useGetPageName } from '@/components/use-get-page-name';
 import { parseObjectId } from '@/lib/indigo/object-id';
 import { useAppContext, useServerAccess, useSettings } from '@/stores/app-context';
 import { getAllowlist } from '../page-policy';
-import { PAGE_ID_INPUT_PROPS } from './page-id-input-props';
 
 export function AllowedPagesGroup() {
   const { t } = useTranslation();
@@ -46,7 +44,7 @@ export function AllowedPagesGroup() {
 
   return (
     <>
-      <Group label={t('pages.allowed.label')} hasIconInset>
+      <Group label={t('pages.allowed.label')} footer={t('pages.allowed.help')}>
         {listedPageIds.length === 0 && (
           <Row leading={<IconTile name="lock-outline" tint="gray" />} title={t('pages.allowed.empty')} description={t('pages.allowed.emptyHelp')} />
         )}
@@ -55,21 +53,16 @@ export function AllowedPagesGroup() {
             <IconButton icon="trash-can-outline" label={t('pages.allowed.remove', { name: getPageName(pageId) })} onPress={() => setPageIdToRemove(pageId)} />
           </Row>
         ))}
-      </Group>
-      <Group footer={t('pages.allowed.help')}>
-        {access && <PressableRow title={t('pages.allowed.choose')} onPress={() => setIsPickerOpen(true)} />}
-        <Row title={t('pages.allowed.addById')} error={draft.error}>
-          <View className="shrink flex-row flex-wrap gap-2">
-            <CompactInput label={t('pages.allowed.inputLabel')} placeholder={t('pages.idLabel')} {...PAGE_ID_INPUT_PROPS} {...draft.inputProps} />
-            <Button
-              label={t('pages.allowed.addShort')}
-              accessibilityLabel={t('pages.allowed.add')}
-              size="small"
-              isDisabled={draft.inputProps.value === ''}
-              onPress={draft.inputProps.onSubmitEditing}
-            />
-          </View>
-        </Row>
+        {access && <AddRow title={t('pages.allowed.choose')} onPress={() => setIsPickerOpen(true)} />}
+        <IdRow title={t('pages.allowed.addById')} inputLabel={t('pages.allowed.inputLabel')} draft={draft}>
+          <Button
+            label={t('pages.allowed.addShort')}
+            accessibilityLabel={t('pages.allowed.add')}
+            size="small"
+            isDisabled={draft.inputProps.value === ''}
+            onPress={draft.inputProps.onSubmitEditing}
+          />
+        </IdRow>
       </Group>
       {isPickerOpen && access && (
         <PagePickerSheet access={access} title={t('pages.allowed.label')} selectedIds={allowlist} onSelect={togglePage} onClose={() => setIsPickerOpen(false)} />

@@ -1,11 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PagePickerSheet } from '@/components/page-picker-sheet';
-import { Button, CompactInput, Group, IconTile, Row, useDraftText } from '@/components/ui';
+import { Button, Group, IconTile, IdRow, Row, useDraftText } from '@/components/ui';
 import { useGetPageName } from '@/components/use-get-page-name';
 import { parseObjectId } from '@/lib/indigo/object-id';
 import { useAppContext, useServerAccess, useSettings } from '@/stores/app-context';
-import { PAGE_ID_INPUT_PROPS } from './page-id-input-props';
 
 export function DefaultPageGroup() {
   const { t } = useTranslation();
@@ -31,7 +30,8 @@ export function DefaultPageGroup() {
   return (
     <>
       <Group label={t('pages.default.label')} footer={t('pages.default.help')}>
-        <Row leading={<IconTile name="home-outline" tint="accent" />} title={defaultPageId === null ? t('pages.default.none') : getPageName(defaultPageId)}>
+        <Row leading={<IconTile name="home-outline" tint="accent" />} title={defaultPageId === null ? t('pages.default.none') : getPageName(defaultPageId)} />
+        <IdRow title={t('pages.idLabel')} inputLabel={t('pages.default.inputLabel')} draft={draft}>
           <Button
             label={t('common.choose')}
             accessibilityLabel={t('pages.default.choose')}
@@ -40,10 +40,7 @@ export function DefaultPageGroup() {
             isDisabled={!access}
             onPress={() => setIsPickerOpen(true)}
           />
-        </Row>
-        <Row title={t('pages.idLabel')} error={draft.error}>
-          <CompactInput label={t('pages.default.inputLabel')} {...PAGE_ID_INPUT_PROPS} {...draft.inputProps} />
-        </Row>
+        </IdRow>
       </Group>
       {isPickerOpen && access && (
         <PagePickerSheet

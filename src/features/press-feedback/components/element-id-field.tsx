@@ -36,9 +36,9 @@ export function ElementIdField({ bridge, value, error, onChange }: ElementIdFiel
 
   return (
     <View className="gap-3">
-      <TextField label={t('pressFeedback.editor.elementId')} value={value} onChangeText={onChange} error={error} help={help} returnKeyType="done" />
       <Button label={t('pressFeedback.editor.pick')} icon="gesture-tap" variant="secondary" size="small" isDisabled={!hasLivePage} onPress={openPicker} />
       {!hasLivePage && <Text variant="help" tone="muted" className="px-4">{t('pressFeedback.editor.noPageHelp')}</Text>}
+      <TextField label={t('pressFeedback.editor.elementId')} value={value} onChangeText={onChange} error={error} help={help} returnKeyType="done" />
     </View>
   );
 }

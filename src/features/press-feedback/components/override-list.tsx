@@ -1,7 +1,7 @@
 import type { SoundOption } from '../sound-choices';
 import type { ElementOverride } from '@/lib/page-bridge/press-feedback';
 import { useTranslation } from 'react-i18next';
-import { Button, EmptyState, Group, IconTile, PressableRow } from '@/components/ui';
+import { AddRow, Button, EmptyState, Group, IconTile, PressableRow } from '@/components/ui';
 import { useSettings } from '@/stores/app-context';
 import { describeFeedback } from '../describe-feedback';
 import { useGetElementName } from '../hooks/use-get-element-name';
@@ -31,7 +31,7 @@ export function OverrideList({ sounds, onAdd, onEdit }: OverrideListProps) {
         />
       ))}
       {overrides.length > 0
-        ? <PressableRow leading={<IconTile name="plus" tint="accent" />} title={addLabel} titleTone="accent" accessory="none" onPress={onAdd} />
+        ? <AddRow title={addLabel} onPress={onAdd} />
         : (
             <EmptyState icon="gesture-tap-button" tint="pink" title={t('pressFeedback.overrides.emptyTitle')} description={t('pressFeedback.overrides.emptyDescription')}>
               <Button label={addLabel} icon="plus" variant="secondary" size="small" onPress={onAdd} />

@@ -23,7 +23,7 @@ export function PressFeedbackSection({ bridge, soundChoices }: PressFeedbackSect
 
   return (
     <>
-      <Group label={t('pressFeedback.defaults.label')} footer={t('pressFeedback.defaults.footer')}>
+      <Group footer={t('pressFeedback.defaults.footer')}>
         <AnimationPicker
           label={t('pressFeedback.defaults.animation')}
           value={defaultAnimation}

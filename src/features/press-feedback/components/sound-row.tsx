@@ -2,7 +2,7 @@ import type { SoundChoices } from '../sound-choices';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
-import { Button, Group, IconButton, PressableRow, Sheet, showToast, Text } from '@/components/ui';
+import { Button, Group, IconButton, PressableRow, Sheet, showToast } from '@/components/ui';
 import { getSoundName } from '../sound-choices';
 
 type SoundRowProps = {
@@ -35,8 +35,7 @@ function SoundSheet({ title, soundChoices, soundId, onChange, onPreview, onClose
   }
 
   return (
-    <Sheet title={title} isFullHeight onClose={onClose}>
-      <Text variant="help" tone="muted" className="px-1">{t('pressFeedback.sound.pickerHelp')}</Text>
+    <Sheet title={title} subtitle={t('pressFeedback.sound.pickerHelp')} isFullHeight onClose={onClose}>
       <ScrollView className="flex-1 rounded-2xl">
         <Group>
           <PressableRow title={t('pressFeedback.sound.none')} {...getSelectionProps(null)} />
@@ -75,14 +74,14 @@ export function SoundRow(props: SoundRowProps) {
 
   return (
     <View className="flex-row items-center">
-      <View className="flex-1">
-        <PressableRow title={title} description={soundName} onPress={() => setIsChoosing(true)} />
-      </View>
       {soundId !== null && (
-        <View className="pr-4">
+        <View className="-mr-1 pl-4">
           <IconButton icon="play" label={t('pressFeedback.sound.play', { name: soundName })} hasBackground onPress={() => playPreview(soundId)} />
         </View>
       )}
+      <View className="flex-1">
+        <PressableRow title={title} description={soundName} onPress={() => setIsChoosing(true)} />
+      </View>
       {isChoosing && <SoundSheet {...props} onPreview={playPreview} onClose={closeSheet} />}
     </View>
   );

@@ -1,11 +1,12 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button, IconTile, Text } from '@/components/ui';
+import { Button, Text } from '@/components/ui';
 import { useAppContext, useRuntime } from '@/stores/app-context';
 import { LOCKOUT_DURATION_MS, MAX_ATTEMPT_COUNT } from '../lockout';
 import { verifyPin } from '../pin';
 import { PinEntry } from './pin-entry';
+import { PinHeading } from './pin-heading';
 import { PinMessage } from './pin-message';
 
 const RESERVED_HEIGHTS = { frame: 48, content: 230 };
@@ -48,13 +49,15 @@ export function PinPrompt({ lockoutSeconds, onUnlock, onUnreadable, onForgotPin 
   // The count persists, so a prompt that was just opened mentions it without claiming that a PIN was wrong.
   const attemptMessage = isLastPinWrong ? t('security.prompt.wrongPin', { remainingAttempts }) : remainingAttempts;
   const header = (
-    <View className="items-center gap-1">
-      <IconTile name={isLockedOut ? 'timer-lock-outline' : 'shield-lock-outline'} tint={isLockedOut ? 'red' : 'accent'} isLarge />
-      <Text role="heading" variant="heading" className="mt-2 text-center">{t(isLockedOut ? 'security.lockout.title' : 'security.prompt.title')}</Text>
+    <PinHeading
+      icon={isLockedOut ? 'timer-lock-outline' : 'shield-lock-outline'}
+      tint={isLockedOut ? 'red' : 'accent'}
+      title={t(isLockedOut ? 'security.lockout.title' : 'security.prompt.title')}
+    >
       {isLockedOut
         ? <Text role="timer" variant="help" tone="danger" className="text-center tabular-nums">{t('security.lockout.countdown', { count: lockoutSeconds })}</Text>
         : <PinMessage hint={t('security.prompt.hint')} error={failedAttempts > 0 ? attemptMessage : undefined} />}
-    </View>
+    </PinHeading>
   );
 
   return (

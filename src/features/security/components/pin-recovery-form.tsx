@@ -1,10 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button, IconTile, Notice, SecretField, Text } from '@/components/ui';
+import { Button, Notice, SecretField, Text } from '@/components/ui';
 import { getServerOrigin } from '@/lib/indigo/server-access';
 import { useRuntime, useSettings } from '@/stores/app-context';
 import { usePinRecovery } from '../hooks/use-pin-recovery';
 import { MAX_ATTEMPT_COUNT } from '../lockout';
+import { PinHeading } from './pin-heading';
 
 export function PinRecoveryForm({ lockoutSeconds, onRecover }: { lockoutSeconds: number; onRecover: () => void }) {
   const { t } = useTranslation();
@@ -15,11 +16,9 @@ export function PinRecoveryForm({ lockoutSeconds, onRecover }: { lockoutSeconds:
 
   return (
     <View className="w-full max-w-110 gap-4 self-center">
-      <View className="items-center gap-1 pb-1">
-        <IconTile name="key-variant" tint="accent" isLarge />
-        <Text role="heading" variant="heading" className="mt-2 text-center">{t('security.recovery.title')}</Text>
+      <PinHeading icon="key-variant" tint="accent" title={t('security.recovery.title')}>
         <Text variant="help" tone="muted" className="text-center">{t('security.recovery.description')}</Text>
-      </View>
+      </PinHeading>
       <SecretField
         label={t('security.recovery.secretLabel')}
         value={text}

@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { Button, ConfirmSheet, Group, IconTile, PressableRow, showToast, Text } from '@/components/ui';
+import { Button, ConfirmSheet, Group, PressableRow, showToast, StatusHeader } from '@/components/ui';
 import { useAppContext, useRuntime } from '@/stores/app-context';
 import { clearPin } from '../pin';
 import { SetPinSheet } from './set-pin-sheet';
@@ -25,16 +24,14 @@ export function PinSettings() {
   return (
     <>
       <Group footer={t('security.status.footer')}>
-        <View className="flex-row flex-wrap items-center gap-4 p-4">
-          <View className="grow-[100] basis-64 flex-row items-center gap-4">
-            <IconTile name={hasPin ? 'shield-check' : 'lock-open-variant-outline'} tint={hasPin ? 'accent' : 'amber'} isLarge />
-            <View className="flex-1 gap-0.5">
-              <Text variant="button">{t(`security.status.${status}.title`)}</Text>
-              <Text variant="help" tone="muted">{t(`security.status.${status}.description`)}</Text>
-            </View>
-          </View>
-          {!hasPin && <Button label={t('security.editor.set.title')} size="small" onPress={() => setOpenSheet('editor')} className="grow" />}
-        </View>
+        <StatusHeader
+          icon={hasPin ? 'shield-check' : 'lock-open-variant-outline'}
+          tint={hasPin ? 'accent' : 'amber'}
+          title={t(`security.status.${status}.title`)}
+          description={t(`security.status.${status}.description`)}
+        >
+          {!hasPin && <Button label={t('security.editor.set.title')} size="small" onPress={() => setOpenSheet('editor')} />}
+        </StatusHeader>
         {hasPin && <PressableRow title={t('security.editor.change.title')} onPress={() => setOpenSheet('editor')} />}
         {hasPin && <PressableRow title={t('security.removal.action')} titleTone="danger" accessory="none" onPress={() => setOpenSheet('removal')} />}
       </Group>

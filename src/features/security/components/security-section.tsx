@@ -5,7 +5,7 @@ import { PinSettings } from './pin-settings';
 
 export function useSecuritySummary(): string {
   const { t } = useTranslation();
-  return t(useRuntime(runtime => runtime.hasPin) ? 'security.status.on.summary' : 'security.status.off.summary');
+  return t(useRuntime(runtime => runtime.hasPin) ? 'security.status.on.title' : 'security.status.off.title');
 }
 
 export function SecuritySection() {

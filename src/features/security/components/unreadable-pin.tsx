@@ -1,16 +1,20 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button, EmptyState } from '@/components/ui';
+import { Button, Text } from '@/components/ui';
+import { PinHeading } from './pin-heading';
 
 /** Replaces the prompt when secure storage fails or has lost the PIN. */
 export function UnreadablePin({ onRetry, onResetPin }: { onRetry: () => void; onResetPin: () => void }) {
   const { t } = useTranslation();
   return (
-    <EmptyState icon="shield-alert-outline" tint="amber" title={t('security.unreadable.title')} description={t('security.unreadable.description')}>
-      <View className="mt-2 w-full max-w-90 gap-3">
+    <View className="w-full max-w-110 gap-6 self-center">
+      <PinHeading icon="shield-alert-outline" tint="amber" title={t('security.unreadable.title')}>
+        <Text variant="help" tone="muted" className="text-center">{t('security.unreadable.description')}</Text>
+      </PinHeading>
+      <View className="gap-3">
         <Button label={t('security.unreadable.resetPin')} onPress={onResetPin} />
         <Button label={t('common.retry')} variant="secondary" onPress={onRetry} />
       </View>
-    </EmptyState>
+    </View>
   );
 }

@@ -3,7 +3,7 @@ import type { SoundsController } from '../sounds-controller';
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button, EmptyState, Group, Notice, showToast } from '@/components/ui';
+import { AddRow, Button, EmptyState, Group, Notice, showToast } from '@/components/ui';
 import { useAppContext } from '@/stores/app-context';
 import { importSounds } from '../import-sounds';
 import { ImportedSoundRow } from './imported-sound-row';
@@ -24,9 +24,8 @@ export function ImportedSoundsGroup({ controller, sounds }: { controller: Sounds
   });
   const failureMessages = result?.failures.map(({ fileName, cause }) => t(`sounds.importFailure.${cause}`, { fileName })) ?? [];
 
-  const importButton = (
-    <Button label={t('sounds.imported.import')} icon="tray-arrow-down" size="small" isLoading={isPending} onPress={() => startImport(undefined)} />
-  );
+  const importLabel = t('sounds.imported.import');
+  const importNewSounds = () => startImport(undefined);
   const dismissButton = <Button label={t('common.dismiss')} variant="secondary" size="small" onPress={dismissResult} />;
 
   return (
@@ -35,10 +34,10 @@ export function ImportedSoundsGroup({ controller, sounds }: { controller: Sounds
         {sounds.map(sound => (
           <ImportedSoundRow key={sound.id} controller={controller} sound={sound} isImporting={isPending} onChooseFile={() => startImport(sound.id)} />
         ))}
-        {sounds.length > 0 && <View className="p-3">{importButton}</View>}
+        {sounds.length > 0 && <AddRow title={importLabel} isLoading={isPending} onPress={importNewSounds} />}
         {sounds.length === 0 && (
           <EmptyState icon="music-note-plus" tint="orange" title={t('sounds.imported.emptyTitle')} description={t('sounds.imported.emptyDescription')}>
-            {importButton}
+            <Button label={importLabel} icon="plus" variant="secondary" size="small" isLoading={isPending} onPress={importNewSounds} />
           </EmptyState>
         )}
       </Group>

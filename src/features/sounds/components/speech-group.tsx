@@ -1,8 +1,7 @@
 import type { SoundsController } from '../sounds-controller';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { Button, Group, TextField } from '@/components/ui';
+import { Button, Captioned, TextField } from '@/components/ui';
 import { useIsPreviewing } from '../hooks/use-is-previewing';
 
 const MAX_TEXT_LENGTH = 500;
@@ -25,27 +24,23 @@ export function SpeechGroup({ controller }: { controller: SoundsController }) {
     setError(undefined);
   }
 
+  const speakButton = (
+    <Button label={t(isSpeaking ? 'sounds.speech.stop' : 'sounds.speech.speak')} variant="link" size="small" onPress={isSpeaking ? controller.stopPreview : speakText} />
+  );
+
   return (
-    <Group label={t('sounds.speech.label')} footer={t('sounds.speech.footer')}>
-      <View className="gap-3 p-3">
-        <TextField
-          label={t('sounds.speech.text')}
-          value={text}
-          error={error}
-          maxLength={MAX_TEXT_LENGTH}
-          autoCapitalize="sentences"
-          returnKeyType="go"
-          onChangeText={changeText}
-          onSubmitEditing={speakText}
-        />
-        <Button
-          label={t(isSpeaking ? 'sounds.speech.stop' : 'sounds.speech.speak')}
-          icon={isSpeaking ? 'stop' : 'account-voice'}
-          variant="secondary"
-          size="small"
-          onPress={isSpeaking ? controller.stopPreview : speakText}
-        />
-      </View>
-    </Group>
+    <Captioned label={t('sounds.speech.label')} footer={t('sounds.speech.footer')}>
+      <TextField
+        label={t('sounds.speech.text')}
+        value={text}
+        error={error}
+        maxLength={MAX_TEXT_LENGTH}
+        autoCapitalize="sentences"
+        returnKeyType="go"
+        trailing={speakButton}
+        onChangeText={changeText}
+        onSubmitEditing={speakText}
+      />
+    </Captioned>
   );
 }

@@ -27,7 +27,7 @@ export function VolumeGroup({ controller }: { controller: SoundsController }) {
   }
 
   return (
-    <Group label={t('sounds.volume.label')} footer={t('sounds.volume.footer')}>
+    <Group footer={t('sounds.volume.footer')}>
       <SliderRow
         {...SLIDER_PROPS}
         title={t('sounds.volume.press')}

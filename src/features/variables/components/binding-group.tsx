@@ -2,7 +2,7 @@ import type { Binding } from '../binding-state';
 import type { VariablesController } from '../variables-controller';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button, CompactInput, ConfirmSheet, Group, IconButton, IconTile, Row, SwitchRow } from '@/components/ui';
+import { Button, ConfirmSheet, Group, IconButton, IconTile, IdRow, Row, SwitchRow } from '@/components/ui';
 import { useAppContext, useRuntime, useSettings } from '@/stores/app-context';
 import { isProblemState } from '../binding-state';
 import { useBindingEditor } from '../hooks/use-binding-editor';
@@ -10,9 +10,6 @@ import { useCreateExcerpt } from '../hooks/use-create-excerpt';
 import { isClearedAfterUse } from '../variable-roles';
 import { ROLE_ICONS } from './role-icons';
 import { VariablePicker } from './variable-picker';
-
-/** Fits 10 digits. */
-const ID_INPUT_WIDTH = 118;
 
 function ClearAfterUseRow({ role }: { role: 'page' | 'sound' }) {
   const { t } = useTranslation();
@@ -56,24 +53,15 @@ export function BindingGroup({ controller, binding }: { controller: VariablesCon
                 <IconButton icon="link-variant-off" label={t('variables.unbind.label', { role: roleNoun })} onPress={() => showSheet({ type: 'unbind' })} />
               </Row>
             )}
-        <Row title={t('variables.idTitle')} error={draft.error}>
-          <View className="shrink flex-row flex-wrap gap-2">
-            <CompactInput
-              label={t('variables.idLabel', { role: roleTitle })}
-              placeholder={t('variables.idPlaceholder')}
-              inputMode="numeric"
-              width={ID_INPUT_WIDTH}
-              {...draft.inputProps}
-            />
-            <Button
-              label={t('common.choose')}
-              accessibilityLabel={t('variables.chooseLabel', { role: roleNoun })}
-              variant="secondary"
-              size="small"
-              onPress={() => showSheet({ type: 'picker' })}
-            />
-          </View>
-        </Row>
+        <IdRow title={t('variables.idTitle')} inputLabel={t('variables.idLabel', { role: roleTitle })} draft={draft}>
+          <Button
+            label={t('common.choose')}
+            accessibilityLabel={t('variables.chooseLabel', { role: roleNoun })}
+            variant="secondary"
+            size="small"
+            onPress={() => showSheet({ type: 'picker' })}
+          />
+        </IdRow>
         {(role === 'page' || role === 'sound') && <ClearAfterUseRow role={role} />}
       </Group>
       {sheet?.type === 'picker' && <VariablePicker role={role} onSelect={pickVariable} onClose={closeSheet} />}

@@ -6,6 +6,9 @@ import { Card, Icon, Text } from '@/components/ui';
 import { isProblemState } from '../binding-state';
 import { isStatusRole } from '../variable-roles';
 
+/** The diagram has no room for larger labels. The cards below it give the same facts at any size. */
+const MAX_DIAGRAM_TEXT_SCALE = 1.2;
+
 const ARROW_STYLES = {
   live: { line: 'bg-accent-text', surface: 'bg-selected', tone: 'accent' },
   problem: { line: 'bg-danger', surface: 'bg-danger-surface', tone: 'danger' },
@@ -23,7 +26,7 @@ function Endpoint({ icon, label }: { icon: IconName; label: string }) {
   return (
     <View className="w-[22%] max-w-32 items-center justify-center gap-1 rounded-xl bg-control px-1">
       <Icon name={icon} size={28} />
-      <Text variant="caption" className="text-center">{label}</Text>
+      <Text variant="caption" maxFontSizeMultiplier={MAX_DIAGRAM_TEXT_SCALE} className="text-center">{label}</Text>
     </View>
   );
 }
@@ -36,7 +39,7 @@ function BindingArrow({ binding: { role, state } }: { binding: Binding }) {
     <View className={`items-center ${isStatusRole(role) ? 'flex-row-reverse' : 'flex-row'}`}>
       <View className={`h-0.5 flex-1 rounded-full ${line}`} />
       <View className={`mx-1 min-w-24 shrink rounded-full px-2 py-1 ${surface}`}>
-        <Text variant="caption" tone={tone} className="text-center">{t(`variables.roles.${role}.title`)}</Text>
+        <Text variant="caption" maxFontSizeMultiplier={MAX_DIAGRAM_TEXT_SCALE} tone={tone} className="text-center">{t(`variables.roles.${role}.title`)}</Text>
       </View>
       <View className={`flex-1 items-center ${isStatusRole(role) ? 'flex-row-reverse' : 'flex-row'}`}>
         <View className={`h-0.5 flex-1 rounded-full ${line}`} />

@@ -4,7 +4,7 @@ import { useServices } from '../../services-context';
 
 function DisplayContent() {
   const { pages } = useServices();
-  return <DisplaySection bridge={pages.bridge} reloadPage={pages.reloadPage} />;
+  return <DisplaySection bridge={pages.bridge} />;
 }
 
 export const displayEntry: SectionEntry = { icon: 'fit-to-screen-outline', tint: 'sky', useSummary: useDisplaySummary, Content: DisplayContent };
