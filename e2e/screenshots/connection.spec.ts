@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 import { PAGE_IDS } from '../../dev/mock-server';
 import { describeScreenSizes, expect, test } from '../support';
 import { submitConnectionTest } from '../support/submit-connection-test';
+import { disableTimers } from './disable-timers';
 
 async function pressButton(page: Page, name: string): Promise<void> {
   await page.getByRole('button', { name, exact: true }).click();
@@ -81,6 +82,10 @@ describeScreenSizes(() => {
     await pressButton(page, 'Choose');
     await page.getByRole('button', { name: 'Garage' }).waitFor();
     await captureScreen('page-picker');
+
+    await page.getByLabel('Search').fill('attic');
+    await page.getByText('No matches').waitFor();
+    await captureScreen('page-picker-no-matches');
     await pressButton(page, 'Close');
 
     Object.values(PAGE_IDS).forEach(pageId => mock.setPageHidden(pageId, true));
@@ -123,6 +128,25 @@ describeScreenSizes(() => {
     await captureScreen('page-picker-offline');
   });
 
+  test('saving and discarding the connection', async ({ app, page, captureScreen }) => {
+    await app.openKiosk();
+    await app.openSettings('Connection');
+    await page.getByLabel('Default page ID').fill(String(PAGE_IDS.garage));
+    await page.getByRole('button', { name: /^Back( to kiosk)?$/ }).click();
+    await page.getByText('Discard your changes?').waitFor();
+    await captureScreen('settings-discard');
+    await pressButton(page, 'Cancel');
+
+    await pressButton(page, 'Test connection');
+    await scrollToText(page, 'Found the page “Garage”.');
+    await captureScreen('settings-connection-tested');
+
+    await disableTimers(page, 3000);
+    await pressButton(page, 'Save');
+    await page.getByText('Connection saved').waitFor();
+    await captureScreen('settings-connection-saved-toast');
+  });
+
   test('revoked secret', async ({ app, page, mock, captureScreen }) => {
     await app.openKiosk();
     mock.setSecret('another-secret');
@@ -133,7 +157,7 @@ describeScreenSizes(() => {
     await page.getByText('Authentication refused').waitFor();
     await captureScreen('settings-banner');
 
-    await pressButton(page, 'Enter key or secret');
+    await pressButton(page, 'Authentication refused');
     await captureScreen('settings-connection-refused');
   });
 

@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 import type { EventDetails, SocketEvent } from '@/stores/event-log';
 import { PAGE_IDS, VARIABLE_IDS } from '../../dev/mock-server';
 import { describeScreenSizes, expect, test } from '../support';
+import { disableTimersAtLaunch } from './disable-timers';
 
 const MINUTE_MS = 60_000;
 
@@ -16,16 +17,6 @@ async function storeEvents(page: Page, events: SocketEvent[]): Promise<void> {
     if (window === window.top)
       localStorage.setItem('storage:events', text);
   }, JSON.stringify({ formatVersion: 1, state: { events } }));
-}
-
-/** The log stays empty only until a request succeeds or times out, so timers of 5 s or more never fire. */
-async function disableRequestTimeouts(page: Page): Promise<void> {
-  await page.addInitScript(() => {
-    const startTimer = window.setTimeout.bind(window);
-    Object.assign(window, {
-      setTimeout: (handler: TimerHandler, delayMs = 0, ...parameters: unknown[]) => delayMs >= 5000 ? 0 : startTimer(handler, delayMs, ...parameters),
-    });
-  });
 }
 
 describeScreenSizes(() => {
@@ -53,7 +44,8 @@ describeScreenSizes(() => {
 
   test('empty event log', async ({ app, page, mock, captureScreen }) => {
     mock.setSilent(true);
-    await disableRequestTimeouts(page);
+    // The log stays empty only until a request succeeds or times out.
+    await disableTimersAtLaunch(page, 5000);
     await app.launchConfigured();
     await expect(page.getByTestId('hidden-page-view')).toBeAttached();
     await app.openSettings('Diagnostics');

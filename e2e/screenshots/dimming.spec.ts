@@ -15,11 +15,11 @@ describeScreenSizes(() => {
     await captureScreen('settings-dimming');
 
     mock.pushVariable({ variableId: VARIABLE_IDS.brightness, value: '0.4' });
-    await expect(page.getByText('Set by the server')).toBeVisible();
+    await expect(page.getByText('Set by Indigo')).toBeVisible();
     await captureScreen('settings-dimming-server');
 
     await page.getByLabel('End time').fill('22:00');
-    await page.getByText('Start and end cannot be the same').scrollIntoViewIfNeeded();
+    await page.getByText('Start and end can’t be the same').scrollIntoViewIfNeeded();
     await captureScreen('settings-dimming-equal-times');
 
     await page.getByText('Applies while').scrollIntoViewIfNeeded();
@@ -28,7 +28,7 @@ describeScreenSizes(() => {
 
   test('dimming at night with a 12-hour clock', async ({ app, page, captureScreen }) => {
     await page.clock.setSystemTime('2030-01-15T23:10:00Z');
-    await app.openKiosk({ settings: { dimming: { enabled: true } }, device: { uses24HourFormat: false } });
+    await app.openKiosk({ settings: { dimming: { enabled: true, dimLevel: 0.03 } }, device: { uses24HourFormat: false } });
     await captureScreen('kiosk-dimmed');
 
     await app.openSettings('Dimming');

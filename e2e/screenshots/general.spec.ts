@@ -28,6 +28,10 @@ describeScreenSizes(() => {
     await expect(page.getByText('Import these settings?')).toBeVisible();
     await captureScreen('backup-preview');
 
+    await page.getByRole('button', { name: /^Show all/ }).click();
+    await page.getByText('Announcement volume').scrollIntoViewIfNeeded();
+    await captureScreen('backup-all-changes');
+
     await page.getByRole('dialog', { name: 'Import these settings?' }).getByRole('button', { name: 'Close' }).click();
     await page.getByRole('button', { name: 'Reset Sconce' }).click();
     await expect(page.getByText('Reset Sconce?')).toBeVisible();
@@ -39,7 +43,8 @@ describeScreenSizes(() => {
     await importFile(page, 'Restore from a backup', createBackupText(servers.proxyPort));
     await page.getByLabel('Local secret for this backup').fill('wrong');
     await page.getByRole('button', { name: 'Import', exact: true }).click();
-    await page.getByText('Authentication refused').scrollIntoViewIfNeeded();
+    await page.getByText('Authentication refused').waitFor();
+    await page.getByRole('button', { name: 'Import', exact: true }).scrollIntoViewIfNeeded();
     await captureScreen('backup-secret-refused');
   });
 });

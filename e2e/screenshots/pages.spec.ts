@@ -29,6 +29,15 @@ describeScreenSizes(() => {
     await captureScreen('settings-pages-invalid');
   });
 
+  test('failed reload', async ({ app, mock, page, captureScreen }) => {
+    await app.openKiosk();
+    await app.openSettings('Pages');
+    mock.setPageFault(PAGE_IDS.hallway, { kind: 'status', status: 500 });
+    await page.getByRole('button', { name: 'Reload page' }).click();
+    await page.getByText(/^A page didn’t load/).waitFor();
+    await captureScreen('settings-pages-reload-failed');
+  });
+
   test('live page and snapshot', async ({ app, mock, page, captureScreen }) => {
     await app.openKiosk();
     await waitForSnapshot(app);

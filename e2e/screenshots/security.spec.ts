@@ -18,15 +18,13 @@ async function openPrompt(app: PreviewApp): Promise<void> {
 
 async function submitSecret(page: Page, secret: string): Promise<void> {
   await page.getByLabel('API key or local secret').fill(secret);
-  await page.getByRole('button', { name: 'Remove PIN' }).click();
+  await page.getByRole('button', { name: 'Reset PIN' }).click();
 }
 
 describeScreenSizes((screenSize) => {
   test('security section', async ({ app, page, captureScreen }) => {
     await app.openKiosk();
-    await app.openSettings();
-    await captureScreen('settings-pin-suggestion');
-    await app.openSection('Security');
+    await app.openSettings('Security');
     await captureScreen('security-no-pin');
 
     await page.getByRole('button', { name: 'Set a PIN', exact: true }).click();

@@ -57,7 +57,7 @@ describeScreenSizes(() => {
     await captureScreen('variables-picker');
 
     await pressButton(page, 'house_status');
-    await page.getByText('Use house_status?').waitFor();
+    await page.getByText('Use “house_status”?').waitFor();
     await captureScreen('variables-confirm');
     await pressButton(page, 'Cancel');
 
