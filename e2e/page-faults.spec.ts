@@ -1,8 +1,8 @@
 import { createSolidPng, DEVICE_IDS, PAGE_IDS, TEST_SECRET, VARIABLE_IDS } from '../dev/mock-server';
 import { expect, test } from './support';
 import { matchRectangle } from './support/match-rectangle';
-import { getLoggedEvents, waitForSnapshot } from './support/page-actions';
 import { getPageElement, measureOnScreen, tapElement } from './support/page-elements';
+import { getLoggedEvents, waitForSnapshot } from './support/stored-data';
 
 const RETRY_TIMEOUT_MS = 25_000;
 

@@ -3,8 +3,8 @@ import type { PreviewApp } from './support/preview-app';
 import { DEVICE_IDS, MARKUP_PRESET_NAMES, PAGE_IDS, VARIABLE_IDS } from '../dev/mock-server';
 import { expect, test } from './support';
 import { matchRectangle } from './support/match-rectangle';
-import { getLoggedEvents } from './support/page-actions';
 import { getPageElement, measureOnScreen, tapElement } from './support/page-elements';
+import { getLoggedEvents } from './support/stored-data';
 
 function openLinksPage(app: PreviewApp): Promise<void> {
   return app.openKiosk({ settings: { server: { defaultPageId: PAGE_IDS.links } } });
@@ -136,10 +136,10 @@ test.describe('the corner of the screen', () => {
   test('a single tap reaches the page', async ({ app, mock, page }) => {
     await openLinksPage(app);
     const wasOn = mock.getDevice(DEVICE_IDS.tableLamp).isOn;
-    // A finger is still down when the shield appears.
+    // A finger is still down when the tap blocker appears.
     await page.mouse.move(1012, 12);
     await page.mouse.down();
-    await page.getByTestId('corner-shield').waitFor();
+    await page.getByTestId('corner-tap-blocker').waitFor();
     await page.mouse.up();
 
     await expect.poll(() => mock.getDevice(DEVICE_IDS.tableLamp).isOn).toBe(!wasOn);
@@ -149,7 +149,7 @@ test.describe('the corner of the screen', () => {
     await openLinksPage(app);
     await app.tapCorner(1);
     // Scripted taps would otherwise all land within one frame, which no finger can do.
-    await page.getByTestId('corner-shield').waitFor();
+    await page.getByTestId('corner-tap-blocker').waitFor();
     await app.tapCorner(4);
     await app.closeSettings();
     // A later tap's action arrives after those of the five.

@@ -1,4 +1,5 @@
 import type { FakeIndigo } from '../fakes/fake-indigo';
+import type { TestApp } from './render-app';
 import type { TestSetup } from './test-context';
 import type { TestPage } from './test-web-view';
 import type { PageMessage } from '@/lib/page-bridge/page-messages';
@@ -6,8 +7,6 @@ import { Platform } from 'react-native';
 import { FAKE_SERVER, FAKE_VARIABLE_IDS } from '../fakes/fake-indigo';
 import { renderKiosk, runAndSettle } from './render-app';
 import { DETECTED_SIZE } from './test-web-view';
-
-export type TestApp = Awaited<ReturnType<typeof renderKiosk>>;
 
 export const READY_MESSAGE: PageMessage = { type: 'ready', detectedSize: DETECTED_SIZE };
 
@@ -43,10 +42,6 @@ export function getMountedPageIds(app: TestApp): number[] {
   return [...app.mountedPages].filter(page => page.url).map(page => page.scriptOptions.pageId);
 }
 
-export function getEvents(app: TestApp) {
-  return app.readStores().eventLog.getState().events;
-}
-
 export function postFromVisiblePage(app: TestApp, message: PageMessage): Promise<void> {
   const page = requireVisiblePage(app);
   return runAndSettle(() => page.postMessage(message));
@@ -57,7 +52,7 @@ export function tapPageLink(app: TestApp, pageId: number): Promise<void> {
 }
 
 export function pushPage(app: TestApp, pageId: number): Promise<void> {
-  return runAndSettle(() => app.server.pushVariable({ variableId: FAKE_VARIABLE_IDS.page, value: String(pageId) }));
+  return app.pushValue('page', String(pageId));
 }
 
 export function terminateWebProcess(page: TestPage): Promise<void> {

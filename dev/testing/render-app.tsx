@@ -9,7 +9,7 @@ import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { App } from '@/app/app';
 import { createStores } from '@/stores/stores';
 import { createFakeDevice } from '../fakes/fake-device';
-import { FakeIndigo } from '../fakes/fake-indigo';
+import { FAKE_VARIABLE_IDS, FakeIndigo } from '../fakes/fake-indigo';
 import { createTestContext } from './test-context';
 import { createTestWebView } from './test-web-view';
 
@@ -51,7 +51,12 @@ export async function openSettings(sectionTitle?: string): Promise<void> {
     await pressButton(sectionTitle);
 }
 
-/** Stands in for the native time picker: change its text to "HH:mm". */
+/** Returns null unless the section list of Settings is on the screen. */
+export function querySettings() {
+  return screen.queryByRole('button', { name: 'Back to kiosk' });
+}
+
+/** Replaces the native time picker: change its text to "HH:mm". */
 function TestTimePicker({ accessibilityLabel, value, onChange }: TimePickerProps) {
   return <TextInput accessibilityLabel={accessibilityLabel} value={value} onChangeText={onChange} />;
 }
@@ -63,6 +68,10 @@ export async function launchApp(device: FakeDevice, server: FakeIndigo) {
   const { unmount } = render(<App platform={{ ...device.services, WebView, TimePicker: TestTimePicker }} />);
   await advanceTime();
   await advanceTime();
+
+  /** Reads what the app has persisted, as the next launch would. */
+  const readStores = () => createStores(device.services.storage);
+  const getEvents = () => readStores().eventLog.getState().events;
 
   function getVisiblePage(): TestPage | undefined {
     const wrapper = screen.queryByTestId('visible-page-view', { includeHiddenElements: true });
@@ -76,9 +85,13 @@ export async function launchApp(device: FakeDevice, server: FakeIndigo) {
     mountedPages,
     getVisiblePage,
     getVisiblePageId: () => getVisiblePage()?.scriptOptions.pageId,
-    /** Reads what the app has persisted, as the next launch would. */
-    readStores: () => createStores(device.services.storage),
-    getEventCodes: () => createStores(device.services.storage).eventLog.getState().events.map(event => event.code),
+    readStores,
+    readSettings: () => readStores().settings.getState(),
+    getEvents,
+    getEventCodes: () => getEvents().map(event => event.code),
+    getPlayedSoundIds: () => device.services.audio.playedSounds.map(sound => sound.id),
+    pushValue: (role: keyof typeof FAKE_VARIABLE_IDS, value: string) =>
+      runAndSettle(() => server.pushVariable({ variableId: FAKE_VARIABLE_IDS[role], value })),
     /** Ends the app, runs `whileClosed`, and launches it again on the same device. */
     relaunch: async (whileClosed?: () => void) => {
       unmount();
@@ -88,6 +101,8 @@ export async function launchApp(device: FakeDevice, server: FakeIndigo) {
     },
   };
 }
+
+export type TestApp = Awaited<ReturnType<typeof launchApp>>;
 
 /** Launches a fresh install, which starts on the splash screen. */
 export function renderFirstRun(server = new FakeIndigo()) {

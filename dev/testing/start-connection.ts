@@ -1,6 +1,7 @@
 import type { TestSetup } from './test-context';
 import type { VariableFeedEvent } from '@/lib/indigo/variable-feed';
 import { createConnectionController } from '@/features/connection/connection-controller';
+import { advanceTimers } from './advance-timers';
 import { createTestContext } from './test-context';
 
 /** Starts the connection controller alone against the in-memory server. It needs fake timers. */
@@ -11,7 +12,7 @@ export async function startConnection(setup?: TestSetup) {
   const feedEvents: VariableFeedEvent[] = [];
   controller.variableFeed.onEvent(event => feedEvents.push(event));
   const stop = controller.start();
-  await jest.advanceTimersByTimeAsync(0);
+  await advanceTimers();
 
   return {
     ...context,

@@ -13,7 +13,7 @@ function parseLastArgument<Value>(script: string, functionName: string): Value {
   return JSON.parse(argumentText.slice(0, argumentText.replace(/\}\)\(\); true;$/, '').lastIndexOf('}') + 1));
 }
 
-/** The page inside one mounted web view. It plays the part of the page script. */
+/** The page inside one mounted web view. It simulates the page script. */
 export class TestPage {
   readonly commands: PageCommand[] = [];
   /** How often the app has injected the page script through the handle. */
@@ -24,8 +24,8 @@ export class TestPage {
   constructor(public props: PlatformWebViewProps) {}
 
   /** Returns the commands of one type that the page has received, oldest first. */
-  getCommands(type: PageCommand['type']): PageCommand[] {
-    return this.commands.filter(command => command.type === type);
+  getCommands<Type extends PageCommand['type']>(type: Type) {
+    return this.commands.filter((command): command is Extract<PageCommand, { type: Type }> => command.type === type);
   }
 
   get url(): string | undefined {

@@ -8,15 +8,12 @@ import { combineSubscriptions, createSignal } from '@/lib/signal';
 import { createCredentialLoader } from '@/stores/credentials';
 import { createStores } from '@/stores/stores';
 import { FAKE_VARIABLE_IDS, FakeIndigo } from '../fakes/fake-indigo';
+import { advanceTimers } from './advance-timers';
 import { createTestContext } from './test-context';
 
 export const INPUT_BINDINGS = { pageVarId: FAKE_VARIABLE_IDS.page, brightnessVarId: FAKE_VARIABLE_IDS.brightness, soundVarId: FAKE_VARIABLE_IDS.sound };
 export const STATUS_BINDINGS = { batteryVarId: FAKE_VARIABLE_IDS.battery, currentPageVarId: FAKE_VARIABLE_IDS.currentPage };
 const LAST_KNOWN_SOUND_ID = 12;
-
-export async function settleMessages(): Promise<void> {
-  await jest.advanceTimersByTimeAsync(0);
-}
 
 export function createServerWithValues(values: Partial<Record<VariableRole, string>>): FakeIndigo {
   const server = new FakeIndigo();
@@ -37,7 +34,7 @@ async function startControllers(context: ControllerContext, server: FakeIndigo) 
     hasSound: soundId => soundId <= LAST_KNOWN_SOUND_ID,
   });
   const stop = combineSubscriptions([createCredentialLoader(context).start(), controller.start(), connection.start()]);
-  await settleMessages();
+  await advanceTimers();
 
   return {
     ...actions,
@@ -49,19 +46,19 @@ async function startControllers(context: ControllerContext, server: FakeIndigo) 
     getVariableEvents: () => stores.eventLog.getState().events.filter(event => event.variableId !== undefined),
     pushValue: async (role: VariableRole, value: string) => {
       server.pushVariable({ variableId: FAKE_VARIABLE_IDS[role], value });
-      await settleMessages();
+      await advanceTimers();
     },
     leavePushedPage: async (pageId: number) => {
       pushedPageExits.emit(pageId);
-      await settleMessages();
+      await advanceTimers();
     },
     /** Stops the server, runs `duringOutage`, and waits until the panel has reconnected. */
     runOutage: async (duringOutage?: () => unknown) => {
       server.stop();
-      await settleMessages();
+      await advanceTimers();
       await duringOutage?.();
       server.start();
-      await jest.advanceTimersByTimeAsync(MAX_BACKOFF_DELAY_MS);
+      await advanceTimers(MAX_BACKOFF_DELAY_MS);
     },
     relaunch: () => {
       stop();

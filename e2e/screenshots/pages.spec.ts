@@ -1,7 +1,7 @@
 import { PAGE_IDS, VARIABLE_IDS } from '../../dev/mock-server';
 import { describeScreenSizes, expect, test } from '../support';
-import { waitForSnapshot } from '../support/page-actions';
 import { tapElement } from '../support/page-elements';
+import { waitForSnapshot } from '../support/stored-data';
 
 describeScreenSizes(() => {
   test('pages section', async ({ app, mock, page, captureScreen }) => {

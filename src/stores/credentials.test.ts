@@ -1,4 +1,5 @@
 import { FAKE_SERVER } from '../../dev/fakes/fake-indigo';
+import { advanceTimers } from '../../dev/testing/advance-timers';
 import { createTestContext } from '../../dev/testing/test-context';
 import { createCredentialLoader, getServerAccess, onServerAccessChange, saveServerConnection } from './credentials';
 import { createStores } from './stores';
@@ -10,7 +11,7 @@ beforeEach(() => jest.useFakeTimers());
 async function launchStores(platform) {
   const stores = createStores(platform.storage);
   createCredentialLoader({ stores, platform }).start();
-  await jest.advanceTimersByTimeAsync(0);
+  await advanceTimers();
   return stores;
 }
 
@@ -93,7 +94,7 @@ describe('credential loader', () => {
     const stores = await launchStores(platform);
     expect(stores.credentials.getState()).toEqual({ isLoaded: true, credential: null });
 
-    await jest.advanceTimersByTimeAsync(10_000);
+    await advanceTimers(10_000);
 
     expect(getServerAccess(stores)).toEqual(SAVED_ACCESS);
   });

@@ -60,7 +60,7 @@ export function renderButton(size: Size, { icon, label, color = COLORS.mutedText
   ].join(''));
 }
 
-/** The page's ground: a glow in the room's color, and the static drawings in `content`. */
+/** The page's background: a glow in the room's color, and the static drawings in `content`. */
 export function renderBackground(size: Size, glowColor: string, content: string): string {
   return createSvg(size, `<radialGradient id="glow" cx=".2" cy="0" r=".8"><stop stop-color="${glowColor}" stop-opacity=".16"/>`
     + `<stop offset="1" stop-color="${glowColor}" stop-opacity="0"/></radialGradient>`

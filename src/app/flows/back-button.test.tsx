@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { BackHandler } from 'react-native';
-import { setField } from '../../../dev/testing/connection-form';
+import { setField } from '../../../dev/testing/form-actions';
 import { renderKioskWithPin } from '../../../dev/testing/pin-actions';
-import { openSettings, pressButton, renderKiosk, runAndSettle } from '../../../dev/testing/render-app';
+import { openSettings, pressButton, querySettings, renderKiosk, runAndSettle } from '../../../dev/testing/render-app';
 
 let handlers = [];
 
@@ -21,8 +21,6 @@ async function pressBack(): Promise<boolean> {
   return isConsumed;
 }
 
-const querySectionList = () => screen.queryByRole('button', { name: 'Back to kiosk' });
-
 it('does nothing on the kiosk', async () => {
   const app = await renderKiosk();
 
@@ -35,10 +33,10 @@ it('goes from a section to the list, then to the kiosk, and no further', async (
   await openSettings('General');
 
   await pressBack();
-  expect(querySectionList()).toBeOnTheScreen();
+  expect(querySettings()).toBeOnTheScreen();
 
   await pressBack();
-  expect(querySectionList()).toBeNull();
+  expect(querySettings()).toBeNull();
   expect(await pressBack()).toBe(true);
 });
 
@@ -79,5 +77,5 @@ it('leaves the PIN prompt without opening Settings', async () => {
 
   await pressBack();
 
-  expect([screen.queryByText('Enter your PIN'), querySectionList()]).toEqual([null, null]);
+  expect([screen.queryByText('Enter your PIN'), querySettings()]).toEqual([null, null]);
 });

@@ -2,6 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { Uniwind } from 'uniwind';
 import { FAKE_SERVER } from '../../../dev/fakes/fake-indigo';
 import { createBackupText, CUSTOM_SETTINGS } from '../../../dev/testing/create-backup';
+import { setField, toggleSwitch } from '../../../dev/testing/form-actions';
 import { advanceTime, openSettings, pressButton, renderFirstRun, renderKiosk, runAndSettle } from '../../../dev/testing/render-app';
 
 async function importFile(app, content: string, buttonName = 'Import settings') {
@@ -18,13 +19,10 @@ async function openImportPreview(setup?) {
 }
 
 async function submitSecret(secret: string) {
-  await runAndSettle(() => fireEvent.changeText(screen.getByLabelText('Local secret for this backup'), secret));
+  await setField('Local secret for this backup', secret);
   await pressButton('Import');
   await advanceTime();
 }
-
-const toggleSwitch = (name: string) => runAndSettle(() => fireEvent.press(screen.getByRole('switch', { name })));
-const readSettings = app => app.readStores().settings.getState();
 
 describe('export', () => {
   it('shares a versioned JSON file of the settings', async () => {
@@ -65,7 +63,7 @@ describe('import in Settings', () => {
 
     expect(screen.getByText('Garage', { exact: false })).toBeOnTheScreen();
     expect(screen.getByText('Was: Hallway')).toBeOnTheScreen();
-    expect(readSettings(app).server.defaultPageId).toBe(101);
+    expect(app.readSettings().server.defaultPageId).toBe(101);
   });
 
   it('applies a backup of the same server without asking for the secret', async () => {
@@ -73,7 +71,7 @@ describe('import in Settings', () => {
 
     await pressButton('Import');
 
-    expect(readSettings(app)).toMatchObject({ dimming: CUSTOM_SETTINGS.dimming, display: CUSTOM_SETTINGS.display });
+    expect(app.readSettings()).toMatchObject({ dimming: CUSTOM_SETTINGS.dimming, display: CUSTOM_SETTINGS.display });
   });
 
   it('leaves the status variables out by default', async () => {
@@ -81,7 +79,7 @@ describe('import in Settings', () => {
 
     await pressButton('Import');
 
-    expect(readSettings(app).statusVariables).toEqual({ batteryVarId: null, currentPageVarId: null });
+    expect(app.readSettings().statusVariables).toEqual({ batteryVarId: null, currentPageVarId: null });
   });
 
   it('imports the status variables on request', async () => {
@@ -90,7 +88,7 @@ describe('import in Settings', () => {
     await toggleSwitch('Import status variables');
     await pressButton('Import');
 
-    expect(readSettings(app).statusVariables).toEqual(CUSTOM_SETTINGS.statusVariables);
+    expect(app.readSettings().statusVariables).toEqual(CUSTOM_SETTINGS.statusVariables);
   });
 
   it('lists a sound that this device lacks with "Choose file"', async () => {
@@ -109,28 +107,28 @@ describe('import in Settings', () => {
     await pressButton('Import');
 
     expect(screen.getByText('Enter your local secret.')).toBeOnTheScreen();
-    expect(readSettings(app).server.host).toBe('other.test');
+    expect(app.readSettings().server.host).toBe('other.test');
   });
 
   it('changes nothing when the new server refuses the secret', async () => {
     const app = await openImportPreview({ settings: { server: { host: 'other.test' } } });
-    const previousSettings = readSettings(app);
+    const previousSettings = app.readSettings();
 
     await submitSecret('wrong');
 
     expect(screen.getByText('Authentication refused')).toBeOnTheScreen();
-    expect(readSettings(app)).toEqual(previousSettings);
+    expect(app.readSettings()).toEqual(previousSettings);
   });
 
   it('changes nothing when secure storage refuses the secret', async () => {
     const app = await openImportPreview({ settings: { server: { host: 'other.test' } } });
-    const previousSettings = readSettings(app);
+    const previousSettings = app.readSettings();
     jest.spyOn(app.device.services.secureStorage, 'setItem').mockRejectedValue(new Error('Keystore unavailable.'));
 
     await submitSecret(FAKE_SERVER.secret);
 
     expect(screen.getByText('Couldn’t save')).toBeOnTheScreen();
-    expect(readSettings(app)).toEqual(previousSettings);
+    expect(app.readSettings()).toEqual(previousSettings);
   });
 
   it('changes nothing when the sheet is closed while the server is being asked', async () => {
@@ -142,7 +140,7 @@ describe('import in Settings', () => {
     await pressButton('Close');
     await advanceTime(6000);
 
-    expect(readSettings(app).server.host).toBe('other.test');
+    expect(app.readSettings().server.host).toBe('other.test');
   });
 
   it('needs no secret when the panel keeps its server address', async () => {
@@ -152,7 +150,7 @@ describe('import in Settings', () => {
     await toggleSwitch('Keep this panel’s server address');
     await pressButton('Import');
 
-    expect(readSettings(app).server).toMatchObject({ host: 'other.test', defaultPageId: 102 });
+    expect(app.readSettings().server).toMatchObject({ host: 'other.test', defaultPageId: 102 });
   });
 
   it('says when nothing would change', async () => {

@@ -21,8 +21,8 @@ async function advanceTwoMinutes(onStep = async () => {}): Promise<void> {
   }
 }
 
-describe('one broken page on a working server', () => {
-  it.each(['stall', 400, 503] as const)('gives way to the default page when it is resumed and fails with %s', async (fault) => {
+describe('one failing page on a working server', () => {
+  it.each(['stall', 400, 503] as const)('falls back to the default page when it is resumed and fails with %s', async (fault) => {
     const firstApp = await renderPages();
     await tapPageLink(firstApp, 102);
 
@@ -32,7 +32,7 @@ describe('one broken page on a working server', () => {
     expect(app.getVisiblePageId()).toBe(101);
   });
 
-  it('gives way to the previous page when its load keeps killing the web process', async () => {
+  it('falls back to the previous page when its load keeps killing the web process', async () => {
     const app = await renderPages();
     setPageFault(app.server, CAMERA_PAGE_ID, 'stall');
     await pushPage(app, CAMERA_PAGE_ID);

@@ -1,6 +1,6 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { FAKE_SERVER, FAKE_VARIABLE_IDS } from '../../../dev/fakes/fake-indigo';
-import { getFieldValue, runConnectionTest, setField, settleRequests } from '../../../dev/testing/connection-form';
+import { getFieldValue, runConnectionTest, setField, settleRequests, toggleSwitch } from '../../../dev/testing/form-actions';
 import { advanceTime, openSettings, pressButton, renderKiosk, runAndSettle, touchScreen } from '../../../dev/testing/render-app';
 
 const BOUND_PAGE_VARIABLE = { settings: { variables: { pageVarId: FAKE_VARIABLE_IDS.page } } };
@@ -41,7 +41,7 @@ describe('an outage', () => {
     await advanceTime(3000);
 
     expect(queryDot()).toBeOnTheScreen();
-    expect(app.readStores().eventLog.getState().events).toContainEqual(expect.objectContaining({ code: 'reconnectAttempt', count: 2 }));
+    expect(app.getEvents()).toContainEqual(expect.objectContaining({ code: 'reconnectAttempt', count: 2 }));
   });
 
   it('ends with the dot hidden and the variables applied again', async () => {
@@ -70,7 +70,7 @@ describe('an outage', () => {
 
   it('leaves one socket and the same page after 50 drops', async () => {
     const app = await renderKiosk(BOUND_PAGE_VARIABLE);
-    await runAndSettle(() => app.server.pushVariable({ variableId: FAKE_VARIABLE_IDS.page, value: '103' }));
+    await app.pushValue('page', '103');
 
     for (let dropCount = 0; dropCount < 50; dropCount++) {
       await runAndSettle(() => app.server.dropConnections());
@@ -94,7 +94,7 @@ describe('a revoked secret', () => {
 
   it('is replaced from the banner', async () => {
     await renderWithRevokedSecret();
-    await openSettings('Enter key or secret');
+    await openSettings('Authentication refused');
 
     await saveSecret('new-secret');
 
@@ -119,7 +119,7 @@ describe('a secret that is missing from secure storage', () => {
     await saveSecret(FAKE_SERVER.secret);
 
     expect(screen.getByText(/Receiving live updates/)).toBeOnTheScreen();
-    expect(app.readStores().settings.getState().pages.allowedPageIds).toEqual([102]);
+    expect(app.readSettings().pages.allowedPageIds).toEqual([102]);
   });
 });
 
@@ -147,13 +147,13 @@ describe('the Connection section', () => {
     await pressButton('Save');
     await settleRequests();
 
-    expect(app.readStores().settings.getState().server).toMatchObject({ defaultPageId: 102, lastVerifiedAt: expect.any(Number) });
+    expect(app.readSettings().server).toMatchObject({ defaultPageId: 102, lastVerifiedAt: expect.any(Number) });
   });
 
   it.each([
     ['host', () => setField('Host', 'other.test')],
     ['port', () => setField('Port', '9000')],
-    ['HTTPS setting', () => runAndSettle(() => fireEvent.press(screen.getByRole('switch', { name: 'Use HTTPS' })))],
+    ['HTTPS setting', () => toggleSwitch('Use HTTPS')],
   ])('asks for the secret again after a change of the %s, and sends nothing', async (_name, changeAddress) => {
     const { server } = await renderConnectionSection();
     server.requests.length = 0;

@@ -1,18 +1,11 @@
 import { screen } from '@testing-library/react-native';
 import { FAKE_SERVER, FAKE_VARIABLE_IDS } from '../../../dev/fakes/fake-indigo';
+import { tapPageLink } from '../../../dev/testing/page-actions';
 import { advanceTime, openSettings, pressButton, renderKiosk, runAndSettle } from '../../../dev/testing/render-app';
 
-type App = Awaited<ReturnType<typeof renderKiosk>>;
+const GARAGE_PAGE_ID = 103;
 
 const renderKioskWithPageVariable = () => renderKiosk({ settings: { variables: { pageVarId: FAKE_VARIABLE_IDS.page } } });
-
-async function pushPageValue(app: App, value: string): Promise<void> {
-  await runAndSettle(() => app.server.pushVariable({ variableId: FAKE_VARIABLE_IDS.page, value }));
-}
-
-async function tapGarageLink(app: App): Promise<void> {
-  await runAndSettle(() => app.getVisiblePage()?.postMessage({ type: 'navigate', url: `${FAKE_SERVER.origin}/web/controlpage.html?id=103` }));
-}
 
 describe('the Diagnostics section', () => {
   it('shows the app version', async () => {
@@ -45,7 +38,8 @@ describe('the Diagnostics section', () => {
   });
 
   it('names the variable of an ignored value', async () => {
-    await pushPageValue(await renderKioskWithPageVariable(), 'kitchen');
+    const app = await renderKioskWithPageVariable();
+    await app.pushValue('page', 'kitchen');
 
     await openSettings('Diagnostics');
 
@@ -54,9 +48,9 @@ describe('the Diagnostics section', () => {
 
   it('shows a repeated event once, with its count and times', async () => {
     const app = await renderKiosk();
-    await tapGarageLink(app);
+    await tapPageLink(app, GARAGE_PAGE_ID);
     await advanceTime(2 * 60_000);
-    await tapGarageLink(app);
+    await tapPageLink(app, GARAGE_PAGE_ID);
 
     await openSettings('Diagnostics');
 
@@ -67,7 +61,7 @@ describe('the Diagnostics section', () => {
 
   it('groups the events under their days', async () => {
     const app = await renderKiosk();
-    await tapGarageLink(app);
+    await tapPageLink(app, GARAGE_PAGE_ID);
     await app.relaunch(() => jest.setSystemTime(new Date(2030, 0, 17, 9, 0)));
 
     await openSettings('Diagnostics');
@@ -80,25 +74,25 @@ describe('the Diagnostics section', () => {
 describe('"Allow this page"', () => {
   it('makes the blocked link work', async () => {
     const app = await renderKiosk();
-    await tapGarageLink(app);
+    await tapPageLink(app, GARAGE_PAGE_ID);
     await openSettings('Diagnostics');
 
     await pressButton('Allow this page');
     await pressButton('Back');
     await pressButton('Back to kiosk');
-    await tapGarageLink(app);
+    await tapPageLink(app, GARAGE_PAGE_ID);
 
     expect(app.getVisiblePageId()).toBe(103);
   });
 
   it('keeps the pages that were already allowed', async () => {
     const app = await renderKiosk({ settings: { pages: { allowedPageIds: [102] } } });
-    await tapGarageLink(app);
+    await tapPageLink(app, GARAGE_PAGE_ID);
     await openSettings('Diagnostics');
 
     await pressButton('Allow this page');
 
-    expect(app.readStores().settings.getState().pages.allowedPageIds).toEqual([102, 103]);
+    expect(app.readSettings().pages.allowedPageIds).toEqual([102, 103]);
     expect(screen.getByText('Now allowed')).toBeOnTheScreen();
   });
 });
@@ -106,7 +100,7 @@ describe('"Allow this page"', () => {
 describe('"Share log"', () => {
   it('shares the events as a text file without the secret', async () => {
     const app = await renderKioskWithPageVariable();
-    await pushPageValue(app, FAKE_SERVER.secret);
+    await app.pushValue('page', FAKE_SERVER.secret);
     await openSettings('Diagnostics');
 
     await pressButton('Share log');
@@ -128,7 +122,7 @@ describe('"Share log"', () => {
 
 describe('the Diagnostics summary', () => {
   it('does not count a blocked link as a problem', async () => {
-    await tapGarageLink(await renderKiosk());
+    await tapPageLink(await renderKiosk(), GARAGE_PAGE_ID);
 
     await openSettings();
 
@@ -136,7 +130,8 @@ describe('the Diagnostics summary', () => {
   });
 
   it('counts a recent error', async () => {
-    await pushPageValue(await renderKioskWithPageVariable(), 'kitchen');
+    const app = await renderKioskWithPageVariable();
+    await app.pushValue('page', 'kitchen');
 
     await openSettings();
 

@@ -13,35 +13,34 @@ async function renderPanel(dimming?: NonNullable<TestSetup['settings']>['dimming
   return {
     ...app,
     getLevel: () => app.device.state.brightness,
-    pushBrightness: (value: string) => runAndSettle(() => app.server.pushVariable({ variableId: FAKE_VARIABLE_IDS.brightness, value })),
   };
 }
 
 describe('brightness variable', () => {
   it.each([['0.3', 0.3], ['1.5', 1]])('set to %s gives the level %d', async (value, expectedLevel) => {
     const panel = await renderPanel();
-    await panel.pushBrightness(value);
+    await panel.pushValue('brightness', value);
     expect(panel.getLevel()).toBe(expectedLevel);
     expect(queryShade()).toBeNull();
   });
 
   it('adds the black overlay below the device minimum', async () => {
     const panel = await renderPanel();
-    await panel.pushBrightness('0.02');
+    await panel.pushValue('brightness', '0.02');
     expect(panel.getLevel()).toBe(0.05);
     expect(queryShade()).toHaveStyle({ opacity: 0.98 });
   });
 
   it('ends its override with an empty value', async () => {
     const panel = await renderPanel();
-    await panel.pushBrightness('0.3');
-    await panel.pushBrightness('');
+    await panel.pushValue('brightness', '0.3');
+    await panel.pushValue('brightness', '');
     expect(panel.getLevel()).toBe(0.8);
   });
 
-  it('does not light the room after a relaunch at night', async () => {
+  it('does not apply an expired value after a relaunch at night', async () => {
     const panel = await renderPanel({ enabled: true });
-    await panel.pushBrightness('1');
+    await panel.pushValue('brightness', '1');
     await panel.relaunch(() => setClock(23));
     expect(panel.getLevel()).toBe(0.1);
   });
@@ -60,7 +59,7 @@ it('dims at 23:00 and returns to the default at 06:00', async () => {
   expect(panel.getLevel()).toBe(0.8);
 });
 
-it('hands the brightness back when the app leaves the foreground', async () => {
+it('restores the system brightness when the app leaves the foreground', async () => {
   const panel = await renderPanel();
   await runAndSettle(() => panel.device.setActive(false));
   expect(panel.getLevel()).toBe(SYSTEM_BRIGHTNESS);
@@ -84,7 +83,7 @@ describe('a black screen', () => {
 
   it('wakes when the server changes the page', async () => {
     const panel = await renderPanel({ enabled: true, dimLevel: 0, wakeOnPageChange: true });
-    await runAndSettle(() => panel.server.pushVariable({ variableId: FAKE_VARIABLE_IDS.page, value: '104' }));
+    await panel.pushValue('page', '104');
     expect(panel.getLevel()).toBe(0.5);
   });
 
@@ -102,10 +101,10 @@ describe('dimming section', () => {
   it('shows the level, its source and the next change', async () => {
     const panel = await renderPanel({ enabled: true });
     await openSettings('Dimming');
-    await panel.pushBrightness('0.4');
+    await panel.pushValue('brightness', '0.4');
 
     expect(screen.getByTestId('brightness-now')).toHaveTextContent('40%');
-    expect(screen.getByText('Set by the server')).toBeOnTheScreen();
+    expect(screen.getByText('Set by Indigo')).toBeOnTheScreen();
     expect(screen.getByText('Dims to 10% at 22:00')).toBeOnTheScreen();
   });
 
@@ -114,7 +113,7 @@ describe('dimming section', () => {
     await openSettings('Dimming');
     fireEvent.changeText(screen.getByLabelText('Start time'), '21:30');
 
-    expect(panel.readStores().settings.getState().dimming.startTime).toBe('21:30');
+    expect(panel.readSettings().dimming.startTime).toBe('21:30');
     expect(screen.getByText('Dims to 10% at 21:30')).toBeOnTheScreen();
   });
 
@@ -123,8 +122,8 @@ describe('dimming section', () => {
     await openSettings('Dimming');
     fireEvent.changeText(screen.getByLabelText('End time'), '22:00');
 
-    expect(screen.getByText(/Start and end cannot be the same/)).toBeOnTheScreen();
-    expect(panel.readStores().settings.getState().dimming.endTime).toBe('06:00');
+    expect(screen.getByText(/Start and end can’t be the same/)).toBeOnTheScreen();
+    expect(panel.readSettings().dimming.endTime).toBe('06:00');
   });
 
   it('previews a dragged level and saves it on release', async () => {
@@ -137,6 +136,6 @@ describe('dimming section', () => {
 
     fireEvent(screen.getByLabelText('Dim level'), 'slidingComplete', 0.15);
     expect(panel.getLevel()).toBe(0.8);
-    expect(panel.readStores().settings.getState().dimming.dimLevel).toBe(0.15);
+    expect(panel.readSettings().dimming.dimLevel).toBe(0.15);
   });
 });

@@ -1,17 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { FAKE_VARIABLE_IDS, FakeIndigo } from '../../../dev/fakes/fake-indigo';
-import {
-  getEvents,
-  getMountedPageIds,
-  pushPage,
-  READY_MESSAGE,
-  renderPages,
-  requireMountedPage,
-  requireVisiblePage,
-  setPageFault,
-  tapPageLink,
-  terminateWebProcess,
-} from '../../../dev/testing/page-actions';
+import { getMountedPageIds, pushPage, READY_MESSAGE, renderPages, requireMountedPage, requireVisiblePage, setPageFault, tapPageLink, terminateWebProcess } from '../../../dev/testing/page-actions';
 import { advanceTime, openSettings, runAndSettle } from '../../../dev/testing/render-app';
 
 function renderWithServer(prepareServer: (server: FakeIndigo) => unknown) {
@@ -126,7 +115,7 @@ describe('failed pushes', () => {
     await pushPage(app, 999);
 
     expect(getMountedPageIds(app)).toEqual([101]);
-    expect(getEvents(app)[0]).toMatchObject({ code: 'pageNotFound', pageId: 999 });
+    expect(app.getEvents()[0]).toMatchObject({ code: 'pageNotFound', pageId: 999 });
   });
 
   it('keeps the visible page when a load never finishes', async () => {
@@ -136,7 +125,7 @@ describe('failed pushes', () => {
     await advanceTime(15_000);
 
     expect(getMountedPageIds(app)).toEqual([101]);
-    expect(getEvents(app)[0]).toMatchObject({ code: 'pageLoadTimeout', pageId: 104 });
+    expect(app.getEvents()[0]).toMatchObject({ code: 'pageLoadTimeout', pageId: 104 });
   });
 
   it('shows the last push when an earlier one becomes ready later', async () => {
@@ -172,7 +161,7 @@ describe('failed pushes', () => {
     for (let attemptIndex = 0; attemptIndex < 5; attemptIndex++)
       await advanceTime(10_000);
 
-    expect(getEvents(app).find(event => event.code === 'pageLoadFailed')).toMatchObject({ pageId: 104, value: '500', count: 3 });
+    expect(app.getEvents().find(event => event.code === 'pageLoadFailed')).toMatchObject({ pageId: 104, value: '500', count: 3 });
   });
 });
 
@@ -249,7 +238,7 @@ describe('web process', () => {
 
     expect(getMountedPageIds(app)).toEqual([104]);
     expect(requireVisiblePage(app)).not.toBe(deadView);
-    expect(getEvents(app)[0]).toMatchObject({ code: 'pageCrashed', pageId: 104 });
+    expect(app.getEvents()[0]).toMatchObject({ code: 'pageCrashed', pageId: 104 });
   });
 
   it('waits 1, 2 and 4 seconds when it is killed repeatedly', async () => {
@@ -282,7 +271,7 @@ describe('web process', () => {
       await terminateWebProcess(page);
 
     expect(app.getVisiblePageId()).toBe(102);
-    expect(getEvents(app)[0]).toMatchObject({ code: 'pageCrashed', count: 1 });
+    expect(app.getEvents()[0]).toMatchObject({ code: 'pageCrashed', count: 1 });
   });
 
   it('remounts a page that stops answering', async () => {
@@ -293,7 +282,7 @@ describe('web process', () => {
     await advanceTime();
 
     expect(requireVisiblePage(app)).not.toBe(hungView);
-    expect(getEvents(app)[0]).toMatchObject({ code: 'pageUnresponsive', pageId: 101 });
+    expect(app.getEvents()[0]).toMatchObject({ code: 'pageUnresponsive', pageId: 101 });
   });
 
   it('keeps a page that answers', async () => {

@@ -1,18 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { FAKE_SERVER, FAKE_VARIABLE_IDS } from '../../../dev/fakes/fake-indigo';
-import {
-  getEvents,
-  getMountedPageIds,
-  getPageLink,
-  postFromVisiblePage,
-  pushPage,
-  READY_MESSAGE,
-  renderPages,
-  requireMountedPage,
-  requireVisiblePage,
-  setPageFault,
-  tapPageLink,
-} from '../../../dev/testing/page-actions';
+import { getMountedPageIds, getPageLink, postFromVisiblePage, pushPage, READY_MESSAGE, renderPages, requireMountedPage, requireVisiblePage, setPageFault, tapPageLink } from '../../../dev/testing/page-actions';
 import { advanceTime, openSettings, pressButton, runAndSettle, touchScreen } from '../../../dev/testing/render-app';
 
 const CAMERA_URL = 'http://camera.test/porch?quality=high';
@@ -23,7 +11,7 @@ describe('page links', () => {
     await tapPageLink(app, 103);
 
     expect(getMountedPageIds(app)).toEqual([101]);
-    expect(getEvents(app)[0]).toMatchObject({ code: 'pageLinkBlocked', pageId: 103 });
+    expect(app.getEvents()[0]).toMatchObject({ code: 'pageLinkBlocked', pageId: 103 });
   });
 
   it('loads an allowed page', async () => {
@@ -87,7 +75,7 @@ describe('page links', () => {
     const app = await renderPages();
     await postFromVisiblePage(app, { type: 'navigate', url: `http://owner:password@indigo.test:8176/index.html?api-key=${FAKE_SERVER.secret}` });
 
-    expect(getEvents(app)[0]).toMatchObject({ code: 'linkBlocked', value: 'http://indigo.test:8176/index.html' });
+    expect(app.getEvents()[0]).toMatchObject({ code: 'linkBlocked', value: 'http://indigo.test:8176/index.html' });
   });
 });
 
@@ -111,7 +99,7 @@ describe('external links', () => {
     const app = await renderPages();
     await postFromVisiblePage(app, { type: 'frameBoxMissing', url: CAMERA_URL });
 
-    expect(getEvents(app)[0]).toMatchObject({ code: 'frameBoxMissing', pageId: 101, value: 'http://camera.test/porch' });
+    expect(app.getEvents()[0]).toMatchObject({ code: 'frameBoxMissing', pageId: 101, value: 'http://camera.test/porch' });
   });
 });
 
@@ -151,7 +139,7 @@ describe('pushed pages', () => {
     expect(app.server.variableWrites).toEqual([]);
   });
 
-  it('holds a push back while the owner adjusts the page', async () => {
+  it('defers a push while the owner adjusts the page', async () => {
     const app = await renderPages();
     await openSettings('Display');
     await pressButton('Adjust on the page');

@@ -1,20 +1,12 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
+import { setField, submitField } from '../../../dev/testing/form-actions';
 import { getMountedPageIds, pushPage, renderPages, requireVisiblePage, setPageFault, tapPageLink } from '../../../dev/testing/page-actions';
-import { advanceTime, openSettings, pressButton, runAndSettle } from '../../../dev/testing/render-app';
-
-async function typeText(label: string, text: string): Promise<void> {
-  await runAndSettle(() => fireEvent.changeText(screen.getByLabelText(label), text));
-}
-
-async function submitDefaultPageId(text: string): Promise<void> {
-  await typeText('Default page ID', text);
-  await runAndSettle(() => fireEvent(screen.getByLabelText('Default page ID'), 'submitEditing'));
-}
+import { advanceTime, openSettings, pressButton } from '../../../dev/testing/render-app';
 
 async function renderPagesSection() {
   const app = await renderPages();
   await openSettings('Pages');
-  return { ...app, getSettings: () => app.readStores().settings.getState() };
+  return app;
 }
 
 describe('current page', () => {
@@ -46,7 +38,7 @@ describe('current page', () => {
     setPageFault(app.server, 101, 503);
     await pressButton('Reload page');
 
-    expect(screen.getByText(/A page did not load/)).toBeOnTheScreen();
+    expect(screen.getByText(/A page didn’t load/)).toBeOnTheScreen();
     expect(screen.queryByText('Page reloaded')).toBeNull();
     expect(app.getVisiblePageId()).toBe(101);
   });
@@ -55,7 +47,7 @@ describe('current page', () => {
 describe('default page', () => {
   it('shows a typed page at once and drops the previous one', async () => {
     const app = await renderPagesSection();
-    await submitDefaultPageId(' 103 ');
+    await submitField('Default page ID', ' 103 ');
 
     expect(getMountedPageIds(app)).toEqual([103]);
   });
@@ -66,20 +58,20 @@ describe('default page', () => {
     await advanceTime();
     await pressButton('Garage');
 
-    expect(app.getSettings().server.defaultPageId).toBe(103);
+    expect(app.readSettings().server.defaultPageId).toBe(103);
   });
 
   it('keeps the stored ID when the text is not an ID', async () => {
     const app = await renderPagesSection();
-    await submitDefaultPageId('kitchen');
+    await submitField('Default page ID', 'kitchen');
 
     expect(screen.getByText('Enter an ID of up to 10 digits.')).toBeOnTheScreen();
-    expect(app.getSettings().server.defaultPageId).toBe(101);
+    expect(app.readSettings().server.defaultPageId).toBe(101);
   });
 
   it('says when the typed page does not exist, and no longer shows the previous one', async () => {
     const app = await renderPagesSection();
-    await submitDefaultPageId('999');
+    await submitField('Default page ID', '999');
 
     expect(screen.getByText('Default page not found')).toBeOnTheScreen();
     expect(getMountedPageIds(app)).toEqual([]);
@@ -89,10 +81,10 @@ describe('default page', () => {
 describe('allowed pages', () => {
   it('adds a page by ID', async () => {
     const app = await renderPagesSection();
-    await typeText('Allowed page ID', '103');
+    await setField('Allowed page ID', '103');
     await pressButton('Add page');
 
-    expect(app.getSettings().pages.allowedPageIds).toEqual([102, 105, 103]);
+    expect(app.readSettings().pages.allowedPageIds).toEqual([102, 105, 103]);
     expect(screen.getByLabelText('Allowed page ID')).toHaveDisplayValue('');
   });
 
@@ -102,11 +94,11 @@ describe('allowed pages', () => {
     ['101', 'Hallway is the default page, so it is always allowed.'],
   ])('refuses %s and says why', async (text, expectedMessage) => {
     const app = await renderPagesSection();
-    await typeText('Allowed page ID', text);
+    await setField('Allowed page ID', text);
     await pressButton('Add page');
 
     expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
-    expect(app.getSettings().pages.allowedPageIds).toEqual([102, 105]);
+    expect(app.readSettings().pages.allowedPageIds).toEqual([102, 105]);
   });
 
   it('adds several pages by name', async () => {
@@ -116,7 +108,7 @@ describe('allowed pages', () => {
     await pressButton('Garage');
     await pressButton('Front door');
 
-    expect(app.getSettings().pages.allowedPageIds).toEqual([102, 105, 103, 104]);
+    expect(app.readSettings().pages.allowedPageIds).toEqual([102, 105, 103, 104]);
   });
 
   it('asks before it removes a page', async () => {
@@ -124,7 +116,7 @@ describe('allowed pages', () => {
     await pressButton('Remove Living room');
     await pressButton('Cancel');
 
-    expect(app.getSettings().pages.allowedPageIds).toEqual([102, 105]);
+    expect(app.readSettings().pages.allowedPageIds).toEqual([102, 105]);
   });
 
   it('leaves the displayed page when it is removed', async () => {
@@ -144,6 +136,6 @@ describe('idle time', () => {
     await pressButton('Return to the default page');
     await pressButton('After 2 minutes');
 
-    expect(app.getSettings().pages.idleReturnSeconds).toBe(120);
+    expect(app.readSettings().pages.idleReturnSeconds).toBe(120);
   });
 });

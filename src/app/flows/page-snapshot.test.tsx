@@ -1,7 +1,7 @@
-import type { TestApp } from '../../../dev/testing/page-actions';
+import type { TestApp } from '../../../dev/testing/render-app';
 import { screen } from '@testing-library/react-native';
 import { FAKE_SERVER } from '../../../dev/fakes/fake-indigo';
-import { getEvents, postFromVisiblePage, pushPage, renderPages, requireVisiblePage, tapPageLink, terminateWebProcess } from '../../../dev/testing/page-actions';
+import { postFromVisiblePage, pushPage, renderPages, requireVisiblePage, tapPageLink, terminateWebProcess } from '../../../dev/testing/page-actions';
 import { advanceTime, runAndSettle } from '../../../dev/testing/render-app';
 
 const PAGE_TEXT = 'Ceiling light is on';
@@ -94,7 +94,7 @@ describe('saving', () => {
     await postSnapshot(app, bodyText);
 
     expect(getStoredText(app).includes(PAGE_TEXT)).toBe(false);
-    expect(getEvents(app)[0]).toMatchObject({ code: 'snapshotFailed', pageId: 101 });
+    expect(app.getEvents()[0]).toMatchObject({ code: 'snapshotFailed', pageId: 101 });
   });
 });
 
@@ -138,7 +138,7 @@ describe('launch with no server', () => {
     expect(app.mountedPages).toContain(snapshotPage);
   });
 
-  it('gives way to the live page by itself', async () => {
+  it('is replaced by the live page without a touch', async () => {
     const { app } = await renderOfflineSnapshot();
     app.server.start();
     await advanceTime(10_000);

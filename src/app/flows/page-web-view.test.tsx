@@ -1,20 +1,9 @@
-import type { TestApp } from '../../../dev/testing/page-actions';
+import type { TestApp } from '../../../dev/testing/render-app';
 import { screen } from '@testing-library/react-native';
 import { Linking, Platform } from 'react-native';
 import NativeWebViewModule from 'react-native-webview/lib/NativeRNCWebViewModule';
 import { FAKE_SERVER } from '../../../dev/fakes/fake-indigo';
-import {
-  getEvents,
-  getMountedPageIds,
-  getPageLink,
-  postFromVisiblePage,
-  READY_MESSAGE,
-  renderPages,
-  requireMountedPage,
-  requireVisiblePage,
-  setPageFault,
-  tapPageLink,
-} from '../../../dev/testing/page-actions';
+import { getMountedPageIds, getPageLink, postFromVisiblePage, READY_MESSAGE, renderPages, requireMountedPage, requireVisiblePage, setPageFault, tapPageLink } from '../../../dev/testing/page-actions';
 import { openSettings, runAndSettle } from '../../../dev/testing/render-app';
 
 const { origin, secret } = FAKE_SERVER;
@@ -161,7 +150,7 @@ describe('load requests', () => {
     expect(await requestNativeLoad(url)).toBe(false);
     expect(canOpenUrl).not.toHaveBeenCalled();
     expect(getMountedPageIds(app)).toEqual([101]);
-    expect(getEvents(app)[0]?.code).toMatch(/linkBlocked/i);
+    expect(app.getEvents()[0]?.code).toMatch(/linkBlocked/i);
   });
 
   it('cancels a request for an allowed page and loads it in another view', async () => {
@@ -216,7 +205,7 @@ describe('load requests', () => {
 
     expect(hasOnOpenWindowEvent).toBe(true);
     expect(setSupportMultipleWindows).not.toBe(false);
-    expect(getEvents(app)[0]).toMatchObject({ code: 'pageLinkBlocked', pageId: 103 });
+    expect(app.getEvents()[0]).toMatchObject({ code: 'pageLinkBlocked', pageId: 103 });
   });
 });
 
@@ -226,12 +215,12 @@ describe('a navigation that the guard was not asked about', () => {
     ['the page script', (app: TestApp) => postFromVisiblePage(app, { type: 'unexpectedDocument', url: getPageLink(103) })],
   ])('removes the view at once on a report from %s, and loads the page again', async (_source, reportNavigation) => {
     const app = await renderPages();
-    const escapedView = requireVisiblePage(app);
+    const navigatedView = requireVisiblePage(app);
     await reportNavigation(app);
 
-    expect(app.mountedPages).not.toContain(escapedView);
+    expect(app.mountedPages).not.toContain(navigatedView);
     expect(app.getVisiblePageId()).toBe(101);
-    expect(getEvents(app)[0]).toMatchObject({ code: 'pageLinkBlocked', pageId: 103 });
+    expect(app.getEvents()[0]).toMatchObject({ code: 'pageLinkBlocked', pageId: 103 });
   });
 
   it('removes a loading view that was redirected, and keeps the visible page', async () => {

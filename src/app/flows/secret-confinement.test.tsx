@@ -1,7 +1,7 @@
 import { inspect } from 'node:util';
 import { screen } from '@testing-library/react-native';
 import { FAKE_SERVER, FAKE_VARIABLE_IDS } from '../../../dev/fakes/fake-indigo';
-import { runConnectionTest, setField, settleRequests } from '../../../dev/testing/connection-form';
+import { runConnectionTest, setField, settleRequests } from '../../../dev/testing/form-actions';
 import { postFromVisiblePage, requireVisiblePage } from '../../../dev/testing/page-actions';
 import { advanceTime, openSettings, pressButton, renderFirstRun, runAndSettle } from '../../../dev/testing/render-app';
 

@@ -1,11 +1,9 @@
 import { screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { enterPin, renderKioskWithPin, TEST_PIN } from '../../../dev/testing/pin-actions';
-import { openSettings, pressButton, renderKiosk } from '../../../dev/testing/render-app';
+import { openSettings, pressButton, querySettings, renderKiosk } from '../../../dev/testing/render-app';
 
 const SUGGESTION = 'Protect Settings with a PIN';
-
-const querySettings = () => screen.queryByRole('button', { name: 'Back to kiosk' });
 
 async function openPinEditor() {
   const app = await renderKiosk();
@@ -88,7 +86,7 @@ describe('an existing PIN', () => {
   it('is removed after a confirmation', async () => {
     await openSectionWithPin();
     await pressButton('Turn off PIN');
-    await pressButton('Remove PIN');
+    await pressButton('Turn off');
 
     await reopenSettings();
 
@@ -109,7 +107,7 @@ describe('an existing PIN', () => {
     jest.spyOn(device.services.secureStorage, 'deleteItem').mockRejectedValue(new Error('The keystore is unavailable.'));
     await pressButton('Turn off PIN');
 
-    await pressButton('Remove PIN');
+    await pressButton('Turn off');
 
     expect(screen.getByText(/didn’t remove the PIN/)).toBeOnTheScreen();
   });

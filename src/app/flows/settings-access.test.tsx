@@ -1,17 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import {
-  advanceTime,
-  openSettings,
-  pressButton,
-  renderKiosk,
-  runAndSettle,
-  setWindowSize,
-  TABLET_SIZE,
-  tapCorner,
-  touchScreen,
-} from '../../../dev/testing/render-app';
-
-const querySettings = () => screen.queryByRole('button', { name: 'Back to kiosk' });
+import { advanceTime, openSettings, pressButton, querySettings, renderKiosk, runAndSettle, setWindowSize, TABLET_SIZE, tapCorner, touchScreen } from '../../../dev/testing/render-app';
 
 describe('corner gesture', () => {
   it('opens Settings on the fifth tap', async () => {
@@ -40,15 +28,15 @@ describe('corner gesture', () => {
     expect(querySettings()).toBeNull();
   });
 
-  it('shields the corner only for a second after a tap', async () => {
+  it('blocks taps in the corner only for a second after a tap', async () => {
     await renderKiosk();
-    expect(screen.queryByTestId('corner-shield')).toBeNull();
+    expect(screen.queryByTestId('corner-tap-blocker')).toBeNull();
 
     await tapCorner(1);
-    expect(screen.getByTestId('corner-shield')).toBeOnTheScreen();
+    expect(screen.getByTestId('corner-tap-blocker')).toBeOnTheScreen();
 
     await advanceTime(1000);
-    expect(screen.queryByTestId('corner-shield')).toBeNull();
+    expect(screen.queryByTestId('corner-tap-blocker')).toBeNull();
   });
 });
 

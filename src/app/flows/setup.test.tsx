@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { FAKE_SERVER, FakeIndigo } from '../../../dev/fakes/fake-indigo';
-import { getField, getFieldValue, runConnectionTest, setField, settleRequests } from '../../../dev/testing/connection-form';
+import { getField, getFieldValue, runConnectionTest, setField, settleRequests } from '../../../dev/testing/form-actions';
 import { advanceTime, pressButton, renderFirstRun, runAndSettle } from '../../../dev/testing/render-app';
 
 const VALID_FIELDS = { 'Host': FAKE_SERVER.host, 'API key': FAKE_SERVER.secret, 'Default page ID': '101' };
@@ -186,7 +186,7 @@ describe('host field', () => {
     expect(getField('API key')).toHaveProp('secureTextEntry', true);
   });
 
-  it('leaves text alone while it is typed, and splits it for the test', async () => {
+  it('does not change text while it is typed, and splits it for the test', async () => {
     await renderSetup({ ...VALID_FIELDS, Host: '', Port: '1' });
     const address = 'http://Indigo.test:8176';
 

@@ -1,9 +1,10 @@
 import type { ParseKeys, TFunction } from 'i18next';
 import type { Settings } from '@/stores/settings-schema';
+import { formatIdleTime } from '@/lib/format-idle-time';
 import { formatPercent } from '@/lib/format-percent';
 import { getServerOrigin } from '@/lib/indigo/server-access';
 
-export type ChangeVocabulary = {
+export type ChangeFormatters = {
   t: TFunction;
   getPageName: (pageId: number) => string;
   getVariableName: (variableId: number) => string;
@@ -17,9 +18,9 @@ export type SettingChange = { label: string; previousText: string; nextText: str
 type ChangeKey = Extract<ParseKeys, `backup.changes.${string}`> extends `backup.changes.${infer Key}` ? Key : never;
 
 /** Returns the text of every setting that an import can change. */
-function describeSettings(settings: Settings, vocabulary: ChangeVocabulary): Record<ChangeKey, string> {
+function describeSettings(settings: Settings, formatters: ChangeFormatters): Record<ChangeKey, string> {
   const { server, pages, variables, statusVariables, display, dimming, pressFeedback, sounds, general } = settings;
-  const { t, getPageName, getVariableName, getSoundName, formatTimeOfDay } = vocabulary;
+  const { t, getPageName, getVariableName, getSoundName, formatTimeOfDay } = formatters;
   const none = t('backup.values.none');
   const formatSwitch = (isOn: boolean) => t(isOn ? 'backup.values.on' : 'common.off');
   const formatList = (items: string[]) => items.join(', ') || none;
@@ -32,7 +33,7 @@ function describeSettings(settings: Settings, vocabulary: ChangeVocabulary): Rec
     authType: t(`connection.fields.${server.authType}`),
     defaultPage: server.defaultPageId === null ? none : getPageName(server.defaultPageId),
     allowedPages: formatList(pages.allowedPageIds.map(getPageName)),
-    idleReturn: pages.idleReturnSeconds === null ? t('common.off') : t('backup.values.seconds', { count: pages.idleReturnSeconds }),
+    idleReturn: formatIdleTime(pages.idleReturnSeconds, t),
     pageVariable: formatVariable(variables.pageVarId),
     clearPage: formatSwitch(variables.clearPageAfterUse),
     brightnessVariable: formatVariable(variables.brightnessVarId),
@@ -40,7 +41,7 @@ function describeSettings(settings: Settings, vocabulary: ChangeVocabulary): Rec
     clearSound: formatSwitch(variables.clearSoundAfterUse),
     batteryVariable: formatVariable(statusVariables.batteryVarId),
     currentPageVariable: formatVariable(statusVariables.currentPageVarId),
-    fitMode: t(`backup.values.fitModes.${display.fitMode}`),
+    fitMode: t(`display.size.fitModes.${display.fitMode}`),
     pageSize: `${formatDimension(display.width)} × ${formatDimension(display.height)}`,
     scale: display.scale.toFixed(2),
     offset: `${display.offsetX}, ${display.offsetY}`,
@@ -65,10 +66,10 @@ function describeSettings(settings: Settings, vocabulary: ChangeVocabulary): Rec
   };
 }
 
-export function describeChanges(previous: Settings, next: Settings, vocabulary: ChangeVocabulary): SettingChange[] {
-  const previousTexts = describeSettings(previous, vocabulary);
-  const nextTexts = describeSettings(next, vocabulary);
+export function describeChanges(previous: Settings, next: Settings, formatters: ChangeFormatters): SettingChange[] {
+  const previousTexts = describeSettings(previous, formatters);
+  const nextTexts = describeSettings(next, formatters);
   return (Object.keys(nextTexts) as ChangeKey[])
     .filter(key => previousTexts[key] !== nextTexts[key])
-    .map(key => ({ label: vocabulary.t(`backup.changes.${key}`), previousText: previousTexts[key], nextText: nextTexts[key] }));
+    .map(key => ({ label: formatters.t(`backup.changes.${key}`), previousText: previousTexts[key], nextText: nextTexts[key] }));
 }

@@ -38,7 +38,7 @@ describe('planImport', () => {
 });
 
 describe('describeChanges', () => {
-  const vocabulary = { t: i18n.t, getPageName: String, getVariableName: String, getSoundName: String, formatTimeOfDay: String };
+  const formatters = { t: i18n.t, getPageName: String, getVariableName: String, getSoundName: String, formatTimeOfDay: String };
   const visibleChanges = Object.entries(CUSTOM_SETTINGS)
     .flatMap(([group, values]) => Object.entries(values).map(([key, value]) => [group, key, value]))
     .filter(([, key]) => key !== 'nextSoundId');
@@ -46,14 +46,14 @@ describe('describeChanges', () => {
   it.each([...visibleChanges, ['server', 'host', 'other.test'], ['server', 'port', 80], ['server', 'useHttps', true]])(
     'reports a change of %s.%s',
     async (group, key, value) => {
-      const changes = describeChanges(await loadSettings({}), await loadSettings({ [group]: { [key]: value } }), vocabulary);
+      const changes = describeChanges(await loadSettings({}), await loadSettings({ [group]: { [key]: value } }), formatters);
 
       expect(changes).toHaveLength(1);
     },
   );
 
   it('gives the previous and the next value in words', async () => {
-    const changes = describeChanges(await loadSettings({}), await loadSettings({ dimming: { dimLevel: 0.25 } }), vocabulary);
+    const changes = describeChanges(await loadSettings({}), await loadSettings({ dimming: { dimLevel: 0.25 } }), formatters);
 
     expect(changes).toEqual([{ label: 'Dim level', previousText: '10%', nextText: '25%' }]);
   });

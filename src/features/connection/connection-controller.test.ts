@@ -1,10 +1,10 @@
 import { saveServerConnection } from '@/stores/credentials';
 import { FAKE_SERVER, FAKE_VARIABLE_IDS, FakeIndigo } from '../../../dev/fakes/fake-indigo';
+import { advanceTimers } from '../../../dev/testing/advance-timers';
 import { startConnection } from '../../../dev/testing/start-connection';
 import { HEARTBEAT_INTERVAL_MS } from './variable-connection';
 
 const PAGE_VARIABLE_ID = FAKE_VARIABLE_IDS.page;
-const advanceTime = (durationMs = 0) => jest.advanceTimersByTimeAsync(durationMs);
 
 beforeEach(() => void jest.useFakeTimers());
 afterEach(() => jest.clearAllTimers());
@@ -22,7 +22,7 @@ describe('lifecycle', () => {
     stores.runtime.setState({ configured: true });
     expect(getState()).toBe('connecting');
 
-    await advanceTime();
+    await advanceTimers();
     expect(getState()).toBe('connected');
   });
 
@@ -30,7 +30,7 @@ describe('lifecycle', () => {
     const { stores, server, getState } = await startConnection();
 
     stores.updateSettings('server', { host: 'other.test' });
-    await advanceTime(60_000);
+    await advanceTimers(60_000);
 
     expect(getState()).toBe('idle');
     expect(server.requests.filter(request => request.url.includes('other.test'))).toEqual([]);
@@ -50,7 +50,7 @@ describe('lifecycle', () => {
     const { stop, device } = await startConnection({ server });
 
     stop();
-    await advanceTime();
+    await advanceTimers();
 
     expect([jest.getTimerCount(), server.connections.size, device.getListenerCount()]).toEqual([0, 0, 0]);
   });
@@ -63,7 +63,7 @@ describe('variable feed', () => {
     variableFeed.onEvent(event => observations.push(event, variableFeed.getVariable(PAGE_VARIABLE_ID)?.value));
 
     server.pushVariable({ variableId: PAGE_VARIABLE_ID, value: '102' });
-    await advanceTime();
+    await advanceTimers();
 
     expect(observations).toEqual([{ type: 'update', variableId: PAGE_VARIABLE_ID, value: '102' }, '102']);
   });
@@ -71,7 +71,7 @@ describe('variable feed', () => {
   it('refuses a write while disconnected', async () => {
     const { server, controller } = await startConnection();
     server.stop();
-    await advanceTime();
+    await advanceTimers();
 
     expect(controller.variableFeed.writeVariable(PAGE_VARIABLE_ID, '')).toBe(false);
   });
@@ -83,7 +83,7 @@ describe('variable feed', () => {
 
     for (let updateIndex = 0; updateIndex < 1000; updateIndex++) {
       server.pushVariable({ variableId: PAGE_VARIABLE_ID, value: String(updateIndex) });
-      await advanceTime(1);
+      await advanceTimers(1);
     }
 
     expect(feedEvents.filter(event => event.type === 'update')).toHaveLength(1000);
@@ -94,10 +94,10 @@ describe('variable feed', () => {
 describe('heartbeat', () => {
   it.each([0, 1, HEARTBEAT_INTERVAL_MS - 1, HEARTBEAT_INTERVAL_MS])('detects within 10 s a server that goes silent after %i ms', async (delayMs) => {
     const { server, getState, getEventCodes } = await startConnection();
-    await advanceTime(delayMs);
+    await advanceTimers(delayMs);
 
     server.mode = 'silent';
-    await advanceTime(10_000);
+    await advanceTimers(10_000);
 
     expect(getState()).toBe('reconnecting');
     expect(getEventCodes()).toContain('heartbeatTimeout');
@@ -106,7 +106,7 @@ describe('heartbeat', () => {
   it('keeps an idle connection without an event or a log entry', async () => {
     const { feedEvents, getEventCodes, getAttemptCount } = await startConnection();
 
-    await advanceTime(10 * 60_000);
+    await advanceTimers(10 * 60_000);
 
     expect([getAttemptCount(), feedEvents, getEventCodes()]).toEqual([1, [{ type: 'list' }], ['connected']]);
   });
@@ -115,7 +115,7 @@ describe('heartbeat', () => {
     const { server, getEventCodes } = await startConnection();
     server.variables.clear();
 
-    await advanceTime(60_000);
+    await advanceTimers(60_000);
 
     expect(getEventCodes()).toEqual(['connected']);
   });
@@ -125,7 +125,7 @@ describe('heartbeat', () => {
     server.variables.clear();
     const { feedEvents, getState } = await startConnection({ server });
 
-    await advanceTime(60_000);
+    await advanceTimers(60_000);
 
     expect([getState(), feedEvents]).toEqual(['connected', [{ type: 'list' }]]);
   });
@@ -135,7 +135,7 @@ describe('heartbeat', () => {
     server.mode = 'silent';
 
     device.setActive(true);
-    await advanceTime(HEARTBEAT_INTERVAL_MS);
+    await advanceTimers(HEARTBEAT_INTERVAL_MS);
 
     expect(getState()).toBe('reconnecting');
   });
@@ -153,7 +153,7 @@ describe('known pages', () => {
     server.pages.set(102, { id: 102, name: 'Lounge' });
 
     stores.session.setState({ isOverlayOpen: true });
-    await advanceTime();
+    await advanceTimers();
 
     expect(stores.runtime.getState().knownPages[102]?.name).toBe('Lounge');
   });
@@ -163,7 +163,7 @@ describe('known pages', () => {
     const runtimeBefore = stores.runtime.getState();
 
     controller.reconnect();
-    await advanceTime();
+    await advanceTimers();
 
     expect(stores.runtime.getState()).toBe(runtimeBefore);
   });
@@ -173,7 +173,7 @@ describe('known pages', () => {
     server.pages.clear();
 
     controller.reconnect();
-    await advanceTime();
+    await advanceTimers();
 
     expect(Object.keys(stores.runtime.getState().knownPages)).toEqual(['101', '103']);
   });

@@ -2,11 +2,10 @@ import type { TestConnection } from '../../../dev/testing/start-connection';
 import fc from 'fast-check';
 import { OPEN_TIMEOUT_MS } from '@/lib/indigo/feed-socket';
 import { FAKE_SERVER } from '../../../dev/fakes/fake-indigo';
+import { advanceTimers } from '../../../dev/testing/advance-timers';
 import { startConnection } from '../../../dev/testing/start-connection';
 
 type Action = (connection: TestConnection) => unknown;
-
-const advanceTime = (durationMs = 0) => jest.advanceTimersByTimeAsync(durationMs);
 
 const RETRY_TRIGGERS: Record<string, Action> = {
   'a touch': ({ touchScreen }) => touchScreen(),
@@ -22,7 +21,7 @@ async function measureDelays({ getAttemptCount }: TestConnection, attemptCount: 
     const previousCount = getAttemptCount();
     const startTime = Date.now();
     while (getAttemptCount() === previousCount)
-      await advanceTime(1000);
+      await advanceTimers(1000);
     delays.push((Date.now() - startTime) / 1000);
   }
   return delays;
@@ -31,7 +30,7 @@ async function measureDelays({ getAttemptCount }: TestConnection, attemptCount: 
 async function startOutage(durationMs: number): Promise<TestConnection> {
   const connection = await startConnection();
   connection.server.stop();
-  await advanceTime(durationMs);
+  await advanceTimers(durationMs);
   return connection;
 }
 
@@ -39,7 +38,7 @@ async function startWithRevokedSecret(): Promise<TestConnection> {
   const connection = await startConnection();
   connection.server.secret = 'another-secret';
   connection.server.dropConnections();
-  await advanceTime(1000);
+  await advanceTimers(1000);
   return connection;
 }
 
@@ -54,7 +53,7 @@ describe('an outage', () => {
   it('starts the backoff again after a connection', async () => {
     const connection = await startOutage(100_000);
     connection.server.start();
-    await advanceTime(30_000);
+    await advanceTimers(30_000);
 
     connection.server.stop();
 
@@ -82,7 +81,7 @@ describe('an outage', () => {
     connection.server.start();
 
     triggerRetry(connection);
-    await advanceTime();
+    await advanceTimers();
 
     expect(connection.getState()).toBe('connected');
   });
@@ -94,7 +93,7 @@ describe('an outage', () => {
 
     for (let elapsedMs = 0; elapsedMs < OPEN_TIMEOUT_MS; elapsedMs += 100) {
       touchScreen();
-      await advanceTime(100);
+      await advanceTimers(100);
     }
 
     expect(getAttemptCount()).toBe(previousCount + 1);
@@ -104,11 +103,11 @@ describe('an outage', () => {
     const { server, device, touchScreen, getState } = await startOutage(100_000);
     server.mode = 'silent';
     touchScreen();
-    await advanceTime(2000);
+    await advanceTimers(2000);
     server.start();
 
     device.emitConnectivityChange(true);
-    await advanceTime();
+    await advanceTimers();
 
     expect(getState()).toBe('connected');
   });
@@ -118,7 +117,7 @@ describe('an outage', () => {
     server.forcedStatus = status;
 
     server.dropConnections();
-    await advanceTime(60_000);
+    await advanceTimers(60_000);
 
     expect(getState()).toBe('reconnecting');
   });
@@ -140,7 +139,7 @@ describe('a revoked secret', () => {
     const handleStateChange = jest.fn();
     stores.session.subscribe(session => session.connectionState, handleStateChange);
 
-    await advanceTime(120_000);
+    await advanceTimers(120_000);
 
     expect(handleStateChange).not.toHaveBeenCalled();
   });
@@ -149,7 +148,7 @@ describe('a revoked secret', () => {
     const { server, getState } = await startWithRevokedSecret();
     server.secret = FAKE_SERVER.secret;
 
-    await advanceTime(30_000);
+    await advanceTimers(30_000);
 
     expect(getState()).toBe('connected');
   });
@@ -157,10 +156,10 @@ describe('a revoked secret', () => {
   it('ignores a 401 that arrives after the socket has connected', async () => {
     const { server, platform, getState } = await startOutage(0);
     jest.spyOn(platform, 'fetch').mockImplementation(() => new Promise(resolve => setTimeout(resolve, 5000, { status: 401, text: async () => '' })));
-    await advanceTime(1000);
+    await advanceTimers(1000);
     server.start();
 
-    await advanceTime(6000);
+    await advanceTimers(6000);
 
     expect(getState()).toBe('connected');
   });
@@ -175,7 +174,7 @@ describe('overlapping faults and triggers', () => {
       ({ server }) => server.dropConnections(),
       ({ server }) => server.mode = 'silent',
       ({ server }) => server.secret = 'another-secret',
-      ...[0, 900, 11_000].map(durationMs => () => advanceTime(durationMs)),
+      ...[0, 900, 11_000].map(durationMs => () => advanceTimers(durationMs)),
     ];
 
     await fc.assert(fc.asyncProperty(fc.array(fc.constantFrom(...actions), { maxLength: 40, size: 'max' }), async (steps) => {
@@ -188,7 +187,7 @@ describe('overlapping faults and triggers', () => {
 
       server.secret = FAKE_SERVER.secret;
       server.start();
-      await advanceTime(90_000);
+      await advanceTimers(90_000);
       expect([connection.getState(), server.connections.size, jest.getTimerCount()]).toEqual(['connected', 1, 1]);
       connection.stop();
     }), { seed: 1, numRuns: 150 });

@@ -8,7 +8,7 @@ function describeDetails(details: EventDetails) {
 }
 
 describe('describeEvent', () => {
-  it.each(Object.keys(EVENT_KINDS) as EventCode[])('words %s without a leftover key or placeholder', (code) => {
+  it.each(Object.keys(EVENT_KINDS) as EventCode[])('describes %s without an untranslated key or placeholder', (code) => {
     const { title, description } = describeDetails({ code, pageId: 103, variableId: 2001, value: '7' });
 
     expect(`${title} ${description}`).not.toMatch(/diagnostics\.|\{\{/);

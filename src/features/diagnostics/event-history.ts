@@ -1,4 +1,5 @@
 import type { SocketEvent } from '@/stores/event-log';
+import { isSameDay } from '@/lib/dates';
 import { EVENT_STYLES } from './event-styles';
 
 const RECENT_PERIOD_MS = 24 * 60 * 60_000;
@@ -8,10 +9,6 @@ export type EventDay = { at: number; events: SocketEvent[] };
 /** Counts the errors of the last 24 hours. Repeats of one error count once. */
 export function countRecentProblems(events: SocketEvent[], now: number): number {
   return events.filter(event => EVENT_STYLES[event.code].severity === 'error' && now - event.at < RECENT_PERIOD_MS).length;
-}
-
-export function isSameDay(first: number, second: number): boolean {
-  return new Date(first).toDateString() === new Date(second).toDateString();
 }
 
 /** Returns the name of the local day of `time` when it is today or yesterday. */

@@ -1,13 +1,13 @@
-import type { EventVocabulary } from './describe-event';
+import type { EventFormatters } from './describe-event';
 import { i18n } from '@/lib/i18n';
 import { FAKE_SERVER } from '../../../dev/fakes/fake-indigo';
 import { createTestContext } from '../../../dev/testing/test-context';
 import { shareLog } from './share-log';
 
-const VOCABULARY: EventVocabulary = { t: i18n.t, getPageName: () => 'Garage', getVariableName: () => 'panel_page' };
+const FORMATTERS: EventFormatters = { t: i18n.t, getPageName: () => 'Garage', getVariableName: () => 'panel_page' };
 
 async function getSharedText(context: Awaited<ReturnType<typeof createTestContext>>): Promise<string | undefined> {
-  await shareLog(context, VOCABULARY);
+  await shareLog(context, FORMATTERS);
   return context.device.state.sharedFiles[0]?.text;
 }
 
@@ -55,7 +55,7 @@ describe('shareLog', () => {
     const context = await createTestContext();
     jest.spyOn(context.platform.sharing, 'shareFile').mockRejectedValue(new Error('No space left.'));
 
-    expect(await shareLog(context, VOCABULARY)).toBe(false);
+    expect(await shareLog(context, FORMATTERS)).toBe(false);
     expect(context.stores.eventLog.getState().events).toMatchObject([{ code: 'deviceCallFailed', value: 'No space left.' }]);
   });
 });

@@ -1,4 +1,4 @@
-import type { EventVocabulary } from './describe-event';
+import type { EventFormatters } from './describe-event';
 import type { ControllerContext } from '@/stores/controller';
 import type { SocketEvent } from '@/stores/event-log';
 import { redactSecret } from '@/lib/indigo/redact-secret';
@@ -14,16 +14,16 @@ function formatTimestamp(time: number): string {
   return new Date(localTime).toISOString().slice(0, 19).replace('T', ' ');
 }
 
-function formatEvent(event: SocketEvent, vocabulary: EventVocabulary): string {
-  const { title, description } = describeEvent(event, vocabulary);
+function formatEvent(event: SocketEvent, formatters: EventFormatters): string {
+  const { title, description } = describeEvent(event, formatters);
   const { code, pageId, variableId, count, firstAt } = event;
   const identifiers = [code, pageId && `pageId=${pageId}`, variableId && `variableId=${variableId}`].filter(Boolean).join(' ');
-  const repeats = count > 1 ? vocabulary.t('diagnostics.repeats', { count, time: formatTimestamp(firstAt) }) : null;
+  const repeats = count > 1 ? formatters.t('diagnostics.repeats', { count, time: formatTimestamp(firstAt) }) : null;
   return [`${formatTimestamp(event.at)}  ${title} [${identifiers}]`, description, repeats].filter(Boolean).join('\n  ');
 }
 
-function formatLog({ stores, platform }: ControllerContext, vocabulary: EventVocabulary): string {
-  const { t } = vocabulary;
+function formatLog({ stores, platform }: ControllerContext, formatters: EventFormatters): string {
+  const { t } = formatters;
   const header = t('diagnostics.share.header', {
     version: platform.appVersion,
     system: t(`diagnostics.systems.${platform.operatingSystem}`),
@@ -31,16 +31,16 @@ function formatLog({ stores, platform }: ControllerContext, vocabulary: EventVoc
     server: getServerOrigin(stores.settings.getState().server),
     connection: t(`diagnostics.connection.${stores.session.getState().connectionState}`),
   });
-  const text = [header, ...stores.eventLog.getState().events.map(event => formatEvent(event, vocabulary))].join('\n\n');
+  const text = [header, ...stores.eventLog.getState().events.map(event => formatEvent(event, formatters))].join('\n\n');
   // `logEvent` masks only the secret that was loaded at the time, and no page or variable name.
   return `${redactSecret(text, getSecretToMask(stores))}\n`;
 }
 
 /** Opens the system's share sheet with the log as a text file. Resolves with false when that fails. */
-export async function shareLog(context: ControllerContext, vocabulary: EventVocabulary): Promise<boolean> {
+export async function shareLog(context: ControllerContext, formatters: EventFormatters): Promise<boolean> {
   const { fileSystem, sharing } = context.platform;
   try {
-    await sharing.shareFile(fileSystem.writeCacheFile(LOG_FILE_NAME, formatLog(context, vocabulary)), 'text/plain');
+    await sharing.shareFile(fileSystem.writeCacheFile(LOG_FILE_NAME, formatLog(context, formatters)), 'text/plain');
     return true;
   }
   catch (error) {

@@ -1,16 +1,16 @@
 import type { TestSetup } from '../../../dev/testing/test-context';
 import { SYSTEM_BRIGHTNESS } from '../../../dev/fakes/fake-device';
+import { advanceTimers } from '../../../dev/testing/advance-timers';
 import { createTestContext } from '../../../dev/testing/test-context';
 import { CLOCK_CHECK_INTERVAL_MS, createDimmingController } from './dimming-controller';
 
 const SCHEDULED: TestSetup = { settings: { dimming: { enabled: true } } };
-const settlePromises = () => jest.advanceTimersByTimeAsync(0);
 
 async function startDimming(setup?: TestSetup) {
   const context = await createTestContext(setup);
   const controller = createDimmingController(context);
   const stop = controller.start();
-  await settlePromises();
+  await advanceTimers();
   return {
     ...context,
     controller,
@@ -20,7 +20,7 @@ async function startDimming(setup?: TestSetup) {
     touchScreen: () => context.stores.session.setState({ lastTouchAt: Date.now() }),
     setActive: async (isActive: boolean) => {
       context.device.setActive(isActive);
-      await settlePromises();
+      await advanceTimers();
     },
   };
 }
@@ -38,14 +38,14 @@ describe('device brightness', () => {
   it('does not return to an ended override when the schedule is turned off', async () => {
     const panel = await startDimming(SCHEDULED);
     panel.setServerValue(0);
-    await jest.advanceTimersByTimeAsync(8 * 3_600_000);
+    await advanceTimers(8 * 3_600_000);
 
     panel.stores.updateSettings('dimming', { enabled: false });
 
     expect(panel.getLevel()).toBe(0.8);
   });
 
-  it('is left alone before Setup is complete', async () => {
+  it('is not changed before Setup is complete', async () => {
     const panel = await startDimming({ runtime: { configured: false } });
     expect(panel.getLevel()).toBe(SYSTEM_BRIGHTNESS);
   });
@@ -53,7 +53,7 @@ describe('device brightness', () => {
   it('is not set again for an unchanged level', async () => {
     const panel = await startDimming(SCHEDULED);
     const setLevel = jest.spyOn(panel.platform.brightness, 'setLevel');
-    await jest.advanceTimersByTimeAsync(10 * CLOCK_CHECK_INTERVAL_MS);
+    await advanceTimers(10 * CLOCK_CHECK_INTERVAL_MS);
     expect(setLevel).not.toHaveBeenCalled();
   });
 
@@ -76,7 +76,7 @@ describe('device brightness', () => {
   it('keeps the system level across overlapping foreground changes', async () => {
     const panel = await startDimming();
     [false, true, false, true].forEach(panel.device.setActive);
-    await settlePromises();
+    await advanceTimers();
     expect(panel.getLevel()).toBe(0.8);
 
     await panel.setActive(false);
@@ -85,7 +85,7 @@ describe('device brightness', () => {
 
   it('keeps the system level when restoring it fails', async () => {
     const panel = await startDimming();
-    jest.spyOn(panel.platform.brightness, 'setLevel').mockRejectedValueOnce(new Error('No window'));
+    jest.spyOn(panel.platform.brightness, 'restoreLevel').mockRejectedValueOnce(new Error('No window'));
     await panel.setActive(false);
     await panel.setActive(true);
     await panel.setActive(false);
@@ -105,7 +105,7 @@ describe('device brightness', () => {
     jest.spyOn(panel.platform.brightness, 'setLevel').mockRejectedValueOnce(new Error('No window'));
     panel.setServerValue(0.3);
 
-    await jest.advanceTimersByTimeAsync(1000);
+    await advanceTimers(1000);
 
     expect(panel.stores.eventLog.getState().events).toMatchObject([{ code: 'deviceCallFailed', value: 'No window' }]);
     expect(panel.getLevel()).toBe(0.3);
@@ -124,17 +124,17 @@ describe('schedule', () => {
   it('applies a boundary on time', async () => {
     jest.setSystemTime(new Date(2030, 0, 15, 21, 59, 53));
     const panel = await startDimming(SCHEDULED);
-    await jest.advanceTimersByTimeAsync(6999);
+    await advanceTimers(6999);
     expect(panel.getLevel()).toBe(0.8);
 
-    await jest.advanceTimersByTimeAsync(1);
+    await advanceTimers(1);
     expect(panel.getLevel()).toBe(0.1);
   });
 
   it.each([15, 16])('follows a clock jump to noon on day %d', async (day) => {
     const panel = await startDimming(SCHEDULED);
     jest.setSystemTime(new Date(2030, 0, day, 12, 0));
-    await jest.advanceTimersByTimeAsync(CLOCK_CHECK_INTERVAL_MS);
+    await advanceTimers(CLOCK_CHECK_INTERVAL_MS);
     expect(panel.getLevel()).toBe(0.8);
   });
 
@@ -147,7 +147,7 @@ describe('schedule', () => {
     expect(panel.getLevel()).toBe(0.1);
 
     timeZone = 'America/Los_Angeles';
-    await jest.advanceTimersByTimeAsync(CLOCK_CHECK_INTERVAL_MS);
+    await advanceTimers(CLOCK_CHECK_INTERVAL_MS);
     expect(panel.getLevel()).toBe(0.8);
   });
 
@@ -164,12 +164,12 @@ describe('waking', () => {
   it('lasts until 30 s after the last touch', async () => {
     const panel = await startDimming(SCHEDULED);
     panel.touchScreen();
-    await jest.advanceTimersByTimeAsync(20_000);
+    await advanceTimers(20_000);
     panel.touchScreen();
-    await jest.advanceTimersByTimeAsync(29_999);
+    await advanceTimers(29_999);
     expect(panel.getLevel()).toBe(0.5);
 
-    await jest.advanceTimersByTimeAsync(1);
+    await advanceTimers(1);
     expect(panel.getLevel()).toBe(0.1);
   });
 
@@ -195,9 +195,9 @@ describe('waking', () => {
   it('on a page push is extended by a touch, also without wake on touch', async () => {
     const panel = await startDimming({ settings: { dimming: { enabled: true, wakeOnPageChange: true, wakeOnTouch: false } } });
     panel.controller.handlePagePush();
-    await jest.advanceTimersByTimeAsync(20_000);
+    await advanceTimers(20_000);
     panel.touchScreen();
-    await jest.advanceTimersByTimeAsync(20_000);
+    await advanceTimers(20_000);
     expect(panel.getLevel()).toBe(0.5);
   });
 });

@@ -31,7 +31,7 @@ describe('display controller', () => {
     expect(context.device.state.lockedOrientation).toBeNull();
   });
 
-  it('leaves the rotation alone at launch when no lock is set', async () => {
+  it('does not unlock the rotation at launch when no lock is set', async () => {
     const context = await createTestContext();
     const unlock = jest.spyOn(context.platform.orientation, 'unlock');
 

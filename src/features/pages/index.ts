@@ -1,4 +1,4 @@
 export { PageLayer } from './components/page-layer';
+export { PagesSection } from './components/pages-section';
 export { usePagesSummary } from './hooks/use-pages-summary';
 export { createPagesController, type PagesController } from './pages-controller';
-export { PagesSection } from './settings/pages-section';

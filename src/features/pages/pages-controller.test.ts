@@ -10,7 +10,7 @@ import { readSnapshotMetadata } from './snapshot/snapshot-storage';
 
 const SIZE = { width: 1024, height: 704 };
 
-/** Starts the controller on page 101, with page 102 allowed. The test plays the part of the web views. */
+/** Starts the controller on page 101, with page 102 allowed. The test simulates the web views. */
 async function startPages(settings?: TestSetup['settings']) {
   const context = await createTestContext({ settings: { pages: { allowedPageIds: [102] }, ...settings } });
   const controller = createPagesController(context);

@@ -59,7 +59,7 @@ describe('recoverAccess', () => {
     expect(context.device.state.secureValues.get(SECURE_STORAGE_KEYS.credential)).toContain(FAKE_SERVER.secret);
   });
 
-  it('admits the owner when secure storage rejects every call', async () => {
+  it('accepts the secret when secure storage rejects every call', async () => {
     const context = await createContextWithPin();
     context.stores.credentials.setState({ credential: null });
     for (const method of ['getItem', 'setItem', 'deleteItem'] as const)
@@ -87,7 +87,7 @@ describe('recoverAccess', () => {
     expect(context.stores.runtime.getState().failedAttempts).toBe(0);
   });
 
-  it.each([[503, 'serverError'], [404, 'unexpectedReply'], [302, 'unexpectedReply']])('neither admits nor counts a %i reply', async (status, reason) => {
+  it.each([[503, 'serverError'], [404, 'unexpectedReply'], [302, 'unexpectedReply']])('neither accepts nor counts a %i reply', async (status, reason) => {
     const context = await createContextWithPin();
     context.server.forcedStatus = status;
 

@@ -1,6 +1,7 @@
 import type { TestSetup } from '../../../dev/testing/test-context';
 import { settingsSchema } from '@/stores/settings-schema';
 import { AUDIO_FILE_HEADER, FAKE_DURATION_MS } from '../../../dev/fakes/fake-audio';
+import { advanceTimers } from '../../../dev/testing/advance-timers';
 import { createTestContext } from '../../../dev/testing/test-context';
 import { deleteSound } from './edit-sounds';
 import { importSounds } from './import-sounds';
@@ -75,7 +76,7 @@ it('treats a file that reports no status as undecodable after the timeout', asyn
   jest.spyOn(context.platform.audio, 'createPlayer').mockReturnValue(player);
 
   const result = importFile('Bell.mp3');
-  await jest.advanceTimersByTimeAsync(DECODE_TIMEOUT_MS);
+  await advanceTimers(DECODE_TIMEOUT_MS);
 
   expect((await result).failures).toMatchObject([{ cause: 'undecodable' }]);
   expect(player.release).toHaveBeenCalled();

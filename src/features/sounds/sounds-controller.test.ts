@@ -1,5 +1,6 @@
 import type { TestSetup } from '../../../dev/testing/test-context';
 import { AUDIO_FILE_HEADER } from '../../../dev/fakes/fake-audio';
+import { advanceTimers } from '../../../dev/testing/advance-timers';
 import { createTestContext } from '../../../dev/testing/test-context';
 import { BUILT_IN_SOUNDS } from './built-in-sounds';
 import { deleteSound } from './edit-sounds';
@@ -7,14 +8,12 @@ import { importSounds } from './import-sounds';
 import { MAX_PLAYER_COUNT } from './player-pool';
 import { createSoundsController } from './sounds-controller';
 
-const settlePromises = () => jest.advanceTimersByTimeAsync(0);
-
 async function startSounds(setup?: TestSetup) {
   const context = await createTestContext(setup);
   const { audio, speech } = context.platform;
   const controller = createSoundsController(context);
   const stop = controller.start();
-  await settlePromises();
+  await advanceTimers();
   return {
     context,
     audio,
@@ -50,7 +49,7 @@ it('plays presses and announcements synchronously, each at its own volume', asyn
 it('speaks at the announcement volume', async () => {
   const { controller, speech } = await startSounds({ settings: { sounds: { announcementVolume: 0.9 } } });
   controller.speakText('Door open');
-  await settlePromises();
+  await advanceTimers();
   expect(speech.queue).toMatchObject([{ text: 'Door open', volume: 0.9 }]);
 });
 
@@ -72,7 +71,7 @@ describe('interruption', () => {
   it('stops speech for a sound', async () => {
     const { controller, speech } = await startSounds();
     controller.speakText('Door open');
-    await settlePromises();
+    await advanceTimers();
     controller.playAnnouncement(11);
     expect(speech.queue).toEqual([]);
   });
@@ -81,7 +80,7 @@ describe('interruption', () => {
     const { controller, speech } = await startSounds();
     controller.speakText('First');
     controller.speakText('Second');
-    await settlePromises();
+    await advanceTimers();
     expect(speech.spokenTexts).toEqual(['Second']);
   });
 
@@ -99,10 +98,10 @@ describe('interruption', () => {
   it('protects speech from presses after the replaced utterance reports its end', async () => {
     const { controller, speech, audio } = await startSounds();
     controller.speakText('First');
-    await settlePromises();
+    await advanceTimers();
     const [firstRequest] = speech.queue;
     controller.speakText('Second');
-    await settlePromises();
+    await advanceTimers();
 
     firstRequest!.onEnd();
     controller.playPressSound(1);
@@ -117,7 +116,7 @@ describe('interruption', () => {
     else
       controller.speakText('Door open');
 
-    await jest.advanceTimersByTimeAsync(10_000);
+    await advanceTimers(10_000);
     controller.playPressSound(1);
 
     expect(getPlayingIds()).toEqual([1]);
@@ -211,7 +210,7 @@ describe('failures', () => {
     const { controller, audio, getEvents, getPlayingIds } = await startSounds();
     jest.spyOn(audio, 'createPlayer').mockReturnValueOnce({ play: () => Promise.reject(new Error('Seek failed')), stop: () => {}, release: () => {} });
     controller.playAnnouncement(11);
-    await settlePromises();
+    await advanceTimers();
 
     controller.playPressSound(1);
 
@@ -223,7 +222,7 @@ describe('failures', () => {
     const { controller, speech } = await startSounds();
     jest.spyOn(speech, 'stop').mockRejectedValueOnce(new Error('Engine not bound'));
     controller.speakText('Door open');
-    await settlePromises();
+    await advanceTimers();
     expect(speech.spokenTexts).toEqual(['Door open']);
   });
 
@@ -234,7 +233,7 @@ describe('failures', () => {
     controller.start();
 
     for (const soundId of [1, 2, 3]) {
-      await settlePromises();
+      await advanceTimers();
       controller.playPressSound(soundId);
     }
 

@@ -1,5 +1,6 @@
 import { FAKE_VARIABLE_IDS } from '../../../dev/fakes/fake-indigo';
-import { createServerWithValues, settleMessages, startVariablesPanel } from '../../../dev/testing/variables-panel';
+import { advanceTimers } from '../../../dev/testing/advance-timers';
+import { createServerWithValues, startVariablesPanel } from '../../../dev/testing/variables-panel';
 
 beforeEach(() => void jest.useFakeTimers());
 afterEach(() => void jest.clearAllTimers());
@@ -43,7 +44,7 @@ describe('sound variable', () => {
     const panel = await startVariablesPanel({ settings: { variables: { clearSoundAfterUse: false } } });
     await panel.pushValue('sound', '3');
     panel.stores.updateSettings('variables', { clearSoundAfterUse: true });
-    await settleMessages();
+    await advanceTimers();
     expect(panel.getServerValue('sound')).toBe('');
     expect(panel.playSound).toHaveBeenCalledTimes(1);
   });
@@ -88,7 +89,7 @@ describe('page variable', () => {
   it('is cleared after a relaunch when the page was left during an outage', async () => {
     const panel = await startOnPushedPage();
     panel.server.stop();
-    await settleMessages();
+    await advanceTimers();
     await panel.leavePushedPage(104);
     panel.server.start();
     await panel.relaunch();

@@ -1,5 +1,6 @@
 import { FAKE_SERVER, FAKE_VARIABLE_IDS } from '../../../dev/fakes/fake-indigo';
-import { createServerWithValues, settleMessages, startVariablesPanel } from '../../../dev/testing/variables-panel';
+import { advanceTimers } from '../../../dev/testing/advance-timers';
+import { createServerWithValues, startVariablesPanel } from '../../../dev/testing/variables-panel';
 
 beforeEach(() => void jest.useFakeTimers());
 afterEach(() => void jest.clearAllTimers());
@@ -112,7 +113,7 @@ describe('sound variable', () => {
     const panel = await startVariablesPanel();
     panel.server.deleteVariable(FAKE_VARIABLE_IDS.sound);
     panel.server.addVariable({ id: FAKE_VARIABLE_IDS.sound, name: 'panel_sound', value: '3', readOnly: false });
-    await settleMessages();
+    await advanceTimers();
     expect(panel.playSound).not.toHaveBeenCalled();
   });
 

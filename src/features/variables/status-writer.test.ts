@@ -1,5 +1,6 @@
 import { FAKE_VARIABLE_IDS } from '../../../dev/fakes/fake-indigo';
-import { createServerWithValues, settleMessages, startVariablesPanel, STATUS_BINDINGS } from '../../../dev/testing/variables-panel';
+import { advanceTimers } from '../../../dev/testing/advance-timers';
+import { createServerWithValues, startVariablesPanel, STATUS_BINDINGS } from '../../../dev/testing/variables-panel';
 
 beforeEach(() => void jest.useFakeTimers());
 afterEach(() => void jest.clearAllTimers());
@@ -10,20 +11,20 @@ const startStatusPanel = (server = createServerWithValues({})) => startVariables
 
 async function showPage({ stores }: Awaited<ReturnType<typeof startStatusPanel>>, pageId: number): Promise<void> {
   stores.session.setState({ visiblePage: { pageId, detectedSize: { width: 1024, height: 704 } } });
-  await settleMessages();
+  await advanceTimers();
 }
 
 describe('battery variable', () => {
   it('receives a changed level as a whole percentage within a minute', async () => {
     const panel = await startStatusPanel();
     panel.device.state.batteryLevel = 0.5699999928;
-    await jest.advanceTimersByTimeAsync(MINUTE_MS);
+    await advanceTimers(MINUTE_MS);
     expect(panel.getServerValue('battery')).toBe('57');
   });
 
   it('is written once while the level stays the same', async () => {
     const panel = await startStatusPanel();
-    await jest.advanceTimersByTimeAsync(5 * MINUTE_MS);
+    await advanceTimers(5 * MINUTE_MS);
     expect(panel.server.variableWrites).toEqual([{ variableId: FAKE_VARIABLE_IDS.battery, value: '80' }]);
   });
 
@@ -36,14 +37,14 @@ describe('battery variable', () => {
   it('is written when it is bound', async () => {
     const panel = await startVariablesPanel();
     panel.stores.updateSettings('statusVariables', STATUS_BINDINGS);
-    await settleMessages();
+    await advanceTimers();
     expect(panel.getServerValue('battery')).toBe('80');
   });
 
   it('keeps its value when the device reports no level', async () => {
     const panel = await startStatusPanel();
     panel.device.state.batteryLevel = null;
-    await jest.advanceTimersByTimeAsync(MINUTE_MS);
+    await advanceTimers(MINUTE_MS);
     expect(panel.getServerValue('battery')).toBe('80');
   });
 
@@ -51,7 +52,7 @@ describe('battery variable', () => {
     const panel = await startStatusPanel();
     jest.spyOn(panel.device.services.battery, 'getLevel').mockRejectedValueOnce(new Error('Battery service unavailable.'));
     panel.device.state.batteryLevel = 0.5;
-    await jest.advanceTimersByTimeAsync(2 * MINUTE_MS);
+    await advanceTimers(2 * MINUTE_MS);
     expect(panel.stores.eventLog.getState().events[0]).toMatchObject({ code: 'deviceCallFailed', value: 'Battery service unavailable.' });
     expect(panel.getServerValue('battery')).toBe('50');
   });
@@ -74,7 +75,7 @@ describe('battery variable', () => {
 
   it('is not written when stored settings also bind it as an input', async () => {
     const panel = await startVariablesPanel({ settings: { statusVariables: { batteryVarId: FAKE_VARIABLE_IDS.page } } });
-    await jest.advanceTimersByTimeAsync(MINUTE_MS);
+    await advanceTimers(MINUTE_MS);
     expect(panel.server.variableWrites).toEqual([]);
   });
 });

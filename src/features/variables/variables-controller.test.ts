@@ -1,5 +1,6 @@
 import { FAKE_VARIABLE_IDS } from '../../../dev/fakes/fake-indigo';
-import { createServerWithValues, settleMessages, startVariablesPanel } from '../../../dev/testing/variables-panel';
+import { advanceTimers } from '../../../dev/testing/advance-timers';
+import { createServerWithValues, startVariablesPanel } from '../../../dev/testing/variables-panel';
 
 beforeEach(() => void jest.useFakeTimers());
 afterEach(() => void jest.clearAllTimers());
@@ -18,7 +19,7 @@ it('changes no store on an update of an unbound variable', async () => {
   const { settings, runtime, session, eventLog } = panel.stores;
   [settings, runtime, session, eventLog, panel.controller.boundVariables].forEach(store => store.subscribe(handleStoreChange));
   panel.server.pushVariable({ variableId: OTHER_VARIABLE.id, value: '102' });
-  await settleMessages();
+  await advanceTimers();
   expect(panel.controller.findVariable(OTHER_VARIABLE.id)).toMatchObject({ variable: { value: '102' } });
   expect(handleStoreChange).not.toHaveBeenCalled();
 });
@@ -33,7 +34,7 @@ describe('a deleted or hidden variable', () => {
   it('is logged as missing', async () => {
     const panel = await startVariablesPanel();
     panel.server.deleteVariable(FAKE_VARIABLE_IDS.page);
-    await settleMessages();
+    await advanceTimers();
     expect(panel.getVariableEvents()).toMatchObject([{ code: 'variableMissing', variableId: FAKE_VARIABLE_IDS.page }]);
   });
 
@@ -41,7 +42,7 @@ describe('a deleted or hidden variable', () => {
     const panel = await startVariablesPanel({ server: createServerWithValues({ page: '102' }) });
     panel.server.deleteVariable(FAKE_VARIABLE_IDS.page);
     panel.server.addVariable({ id: FAKE_VARIABLE_IDS.page, name: 'panel_page', value, readOnly: false });
-    await settleMessages();
+    await advanceTimers();
     expect(panel.showPage.mock.calls.flat()).toEqual(expectedPageIds);
   });
 });
@@ -97,7 +98,7 @@ describe('variable names', () => {
     const panel = await startVariablesPanel();
     const patch = [['change', 'name', ['panel_page', 'hall_page']]];
     panel.server.broadcastData(JSON.stringify({ message: 'patch', objectType: 'indigo.Variable', objectId: FAKE_VARIABLE_IDS.page, patch }));
-    await settleMessages();
+    await advanceTimers();
     expect(panel.stores.runtime.getState().variableNames[FAKE_VARIABLE_IDS.page]).toBe('hall_page');
   });
 });

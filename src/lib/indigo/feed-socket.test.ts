@@ -14,7 +14,7 @@ function openSocket() {
 beforeEach(() => void jest.useFakeTimers());
 
 describe('openFeedSocket', () => {
-  it('gives up on a socket that does not open', () => {
+  it('times out on a socket that does not open', () => {
     const { onClose } = openSocket();
 
     jest.advanceTimersByTime(OPEN_TIMEOUT_MS);

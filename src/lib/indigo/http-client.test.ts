@@ -1,5 +1,6 @@
 import type { DeviceServices } from '@/platform/platform-services';
 import { FAKE_SERVER, FakeIndigo } from '../../../dev/fakes/fake-indigo';
+import { advanceTimers } from '../../../dev/testing/advance-timers';
 import { checkSecret, fetchVariables, REQUEST_TIMEOUT_MS } from './http-client';
 
 const createReplyingPlatform = (status: number, body: string) => ({ fetch: async () => ({ status, text: async () => body }) });
@@ -64,7 +65,7 @@ describe('checkSecret', () => {
     server.mode = 'silent';
 
     const result = checkSecret(server, FAKE_SERVER);
-    await jest.advanceTimersByTimeAsync(REQUEST_TIMEOUT_MS);
+    await advanceTimers(REQUEST_TIMEOUT_MS);
 
     expect(await result).toBe('unreachable');
   });
@@ -76,7 +77,7 @@ describe('checkSecret', () => {
     });
 
     const result = checkSecret({ fetch }, FAKE_SERVER);
-    await jest.advanceTimersByTimeAsync(REQUEST_TIMEOUT_MS);
+    await advanceTimers(REQUEST_TIMEOUT_MS);
 
     expect(await result).toBe('unreachable');
   });

@@ -7,7 +7,7 @@ import { TouchObserver } from '@/components/touch-observer';
 const CORNER_SIZE = 64;
 const REQUIRED_TAP_COUNT = 5;
 const GESTURE_WINDOW_MS = 3000;
-const TAP_SHIELD_DURATION_MS = 1000;
+const TAP_BLOCK_DURATION_MS = 1000;
 
 type CornerGestureProps = {
   /** Keep its identity stable. */
@@ -15,17 +15,17 @@ type CornerGestureProps = {
   children: ReactNode;
 };
 
-/** Detects five taps in the top-right corner. The first tap reaches `children`, and a shield takes those that follow it. */
+/** Detects five taps in the top-right corner. The first tap reaches `children`, and an overlay blocks those that follow it. */
 export function CornerGesture({ onComplete, children }: CornerGestureProps) {
   const { width } = useWindowDimensions();
   const tapTimesRef = useRef<number[]>([]);
-  const [shieldedAt, setShieldedAt] = useState<number | null>(null);
+  const [blockedAt, setBlockedAt] = useState<number | null>(null);
 
   const handleTouch = useCallback(({ x, y }: Point) => {
     if (x < width - CORNER_SIZE || y > CORNER_SIZE)
       return;
     const now = Date.now();
-    setShieldedAt(now);
+    setBlockedAt(now);
     tapTimesRef.current = [...tapTimesRef.current, now].filter(time => Math.abs(now - time) <= GESTURE_WINDOW_MS);
     if (tapTimesRef.current.length >= REQUIRED_TAP_COUNT) {
       tapTimesRef.current = [];
@@ -34,17 +34,17 @@ export function CornerGesture({ onComplete, children }: CornerGestureProps) {
   }, [width, onComplete]);
 
   useEffect(() => {
-    if (shieldedAt === null)
+    if (blockedAt === null)
       return;
-    const timer = setTimeout(setShieldedAt, TAP_SHIELD_DURATION_MS, null);
+    const timer = setTimeout(setBlockedAt, TAP_BLOCK_DURATION_MS, null);
     return () => clearTimeout(timer);
-  }, [shieldedAt]);
+  }, [blockedAt]);
 
   return (
     <TouchObserver testID="kiosk-touches" onTouch={handleTouch}>
       {children}
-      {shieldedAt !== null && (
-        <View testID="corner-shield" collapsable={false} className="absolute top-0 right-0" style={{ width: CORNER_SIZE, height: CORNER_SIZE }} />
+      {blockedAt !== null && (
+        <View testID="corner-tap-blocker" collapsable={false} className="absolute top-0 right-0" style={{ width: CORNER_SIZE, height: CORNER_SIZE }} />
       )}
     </TouchObserver>
   );

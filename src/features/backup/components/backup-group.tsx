@@ -1,4 +1,4 @@
-import type { SoundName } from '../hooks/use-change-vocabulary';
+import type { SoundName } from '../hooks/use-change-formatters';
 import { useTranslation } from 'react-i18next';
 import { Group, IconTile, PressableRow, showToast } from '@/components/ui';
 import { useAppContext } from '@/stores/app-context';

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import type { SoundName } from '../hooks/use-change-vocabulary';
+import type { SoundName } from '../hooks/use-change-formatters';
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { Button, Notice, Sheet } from '@/components/ui';

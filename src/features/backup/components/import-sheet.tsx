@@ -1,5 +1,5 @@
 import type { Backup } from '../backup-schema';
-import type { SoundName } from '../hooks/use-change-vocabulary';
+import type { SoundName } from '../hooks/use-change-formatters';
 import type { FailureReason } from '@/lib/indigo/indigo-error';
 import { useTranslation } from 'react-i18next';
 import { Button, Group, Notice, SecretField, Sheet, showToast, SwitchRow } from '@/components/ui';
@@ -7,7 +7,7 @@ import { useFailureText } from '@/components/use-failure-text';
 import { getServerOrigin } from '@/lib/indigo/server-access';
 import { useRuntime } from '@/stores/app-context';
 import { describeChanges } from '../describe-changes';
-import { useChangeVocabulary } from '../hooks/use-change-vocabulary';
+import { useChangeFormatters } from '../hooks/use-change-formatters';
 import { useImportForm } from '../hooks/use-import-form';
 import { ChangeList } from './change-list';
 import { SoundNotices } from './sound-notices';
@@ -29,7 +29,7 @@ export function ImportSheet({ fileName, backup, soundNames, onClose }: ImportShe
     showToast(t('backup.import.done'));
   });
   const { form, plan, currentSettings, isSecretRequired, failureReason } = state;
-  const changes = describeChanges(currentSettings, plan.settings, useChangeVocabulary(backup, soundNames));
+  const changes = describeChanges(currentSettings, plan.settings, useChangeFormatters(backup, soundNames));
   const currentOrigin = getServerOrigin(currentSettings.server);
   const options = [
     isConfigured && getServerOrigin(backup.settings.server) !== currentOrigin && 'keepsServerAddress' as const,

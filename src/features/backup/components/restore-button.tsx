@@ -1,4 +1,4 @@
-import type { SoundName } from '../hooks/use-change-vocabulary';
+import type { SoundName } from '../hooks/use-change-formatters';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui';
 import { BackupImport } from './backup-import';

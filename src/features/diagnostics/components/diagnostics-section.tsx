@@ -2,18 +2,18 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Group, IconTile, PressableRow, Row, showToast, Text } from '@/components/ui';
 import { useAppContext, useSession } from '@/stores/app-context';
-import { useEventVocabulary } from '../hooks/use-event-vocabulary';
+import { useEventFormatters } from '../hooks/use-event-formatters';
 import { shareLog } from '../share-log';
 import { EventTimeline } from './event-timeline';
 
 export function DiagnosticsSection({ connectionBadge }: { connectionBadge: ReactNode }) {
   const { t } = useTranslation();
   const context = useAppContext();
-  const vocabulary = useEventVocabulary();
+  const formatters = useEventFormatters();
   const connectionState = useSession(session => session.connectionState);
 
   async function openShareSheet(): Promise<void> {
-    if (!await shareLog(context, vocabulary))
+    if (!await shareLog(context, formatters))
       showToast(t('diagnostics.share.failed'), 'error');
   }
 

@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { IconTile, Text, useTextScale } from '@/components/ui';
 import { useFormatTime } from '@/components/use-format-time';
+import { formatShortDate, isSameDay } from '@/lib/dates';
 import { describeEvent } from '../describe-event';
-import { isSameDay } from '../event-history';
 import { EVENT_STYLES, SEVERITY_TINTS } from '../event-styles';
-import { useEventVocabulary } from '../hooks/use-event-vocabulary';
+import { useEventFormatters } from '../hooks/use-event-formatters';
 import { AllowPageButton } from './allow-page-button';
 
 const MIN_TITLE_WIDTH = 120;
@@ -14,7 +14,7 @@ const MIN_TITLE_WIDTH = 120;
 function RepeatCount({ event: { count, at, firstAt } }: { event: SocketEvent }) {
   const { t } = useTranslation();
   const formatTime = useFormatTime();
-  const date = isSameDay(firstAt, at) ? '' : `${new Date(firstAt).toLocaleDateString('en', { month: 'short', day: 'numeric' })}, `;
+  const date = isSameDay(firstAt, at) ? '' : `${formatShortDate(firstAt)}, `;
   return (
     <View className="mt-1 rounded-lg bg-control px-2 py-0.5">
       <Text variant="caption">{t('diagnostics.repeats', { count, time: date + formatTime(firstAt) })}</Text>
@@ -25,7 +25,7 @@ function RepeatCount({ event: { count, at, firstAt } }: { event: SocketEvent }) 
 /** One event of the timeline. A line joins its icon to the next event's. */
 export function EventRow({ event, isLast }: { event: SocketEvent; isLast: boolean }) {
   const formatTime = useFormatTime();
-  const { title, description } = describeEvent(event, useEventVocabulary());
+  const { title, description } = describeEvent(event, useEventFormatters());
   const { icon, severity } = EVENT_STYLES[event.code];
   const titleBasis = MIN_TITLE_WIDTH * useTextScale();
 

@@ -7,6 +7,7 @@ import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-cont
 import { Icon, Text } from '@/components/ui';
 import { useFormatTime } from '@/components/use-format-time';
 import { useNow } from '@/components/use-now';
+import { formatShortDate, isSameDay } from '@/lib/dates';
 import { getServerOrigin } from '@/lib/indigo/server-access';
 import { applySnapshotTransform } from '@/lib/page-bridge/page-styles';
 import { computePageTransform } from '@/lib/page-bridge/page-transform';
@@ -45,9 +46,8 @@ function SnapshotWebView({ snapshot, onFailure }: { snapshot: Snapshot; onFailur
 function OfflineBanner({ savedAt }: { savedAt: number }) {
   const { t } = useTranslation();
   const time = useFormatTime()(savedAt);
-  const savedDate = new Date(savedAt);
-  const isToday = savedDate.toDateString() === new Date(useNow(60_000)).toDateString();
-  const date = savedDate.toLocaleDateString('en', { month: 'short', day: 'numeric' });
+  const isToday = isSameDay(savedAt, useNow(60_000));
+  const date = formatShortDate(savedAt);
 
   return (
     <View className="absolute inset-x-4 items-center" style={{ top: useSafeAreaInsets().top + BANNER_MARGIN }}>

@@ -36,13 +36,13 @@ export function PinPrompt({ lockoutSeconds, onUnlock, onUnreadable, onForgotPin 
   const isLockedOut = lockoutSeconds > 0;
 
   async function submitPin(pin: string): Promise<boolean> {
-    const verdict = await verifyPin(context, pin);
-    setIsLastPinWrong(verdict === 'refused');
-    if (verdict === 'accepted')
+    const result = await verifyPin(context, pin);
+    setIsLastPinWrong(result === 'refused');
+    if (result === 'accepted')
       onUnlock();
-    if (verdict === 'unreadable')
+    if (result === 'unreadable')
       onUnreadable();
-    return verdict === 'accepted';
+    return result === 'accepted';
   }
 
   const remainingAttempts = t('security.lockout.remainingAttempts', { count: MAX_ATTEMPT_COUNT - failedAttempts });

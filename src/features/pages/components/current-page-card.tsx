@@ -22,7 +22,7 @@ function PageDetails({ pageId, detectedSize }: NonNullable<SessionState['visible
   });
   return (
     <>
-      <Text variant="title">{getPageName(pageId)}</Text>
+      <Text variant="title" numberOfLines={2}>{getPageName(pageId)}</Text>
       <View className="flex-row flex-wrap items-center gap-x-3 gap-y-1 pt-1">
         <Badge label={t(`pages.current.${role}`)} kind={role === 'pushed' ? 'warning' : 'success'} />
         <Text variant="help" tone="muted" className="shrink">

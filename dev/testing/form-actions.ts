@@ -20,6 +20,15 @@ export async function setField(label: string, text: string): Promise<void> {
   await runAndSettle(() => fireEvent.changeText(getField(label), text));
 }
 
+export async function submitField(label: string, text: string, eventName: 'submitEditing' | 'blur' = 'submitEditing'): Promise<void> {
+  await setField(label, text);
+  await runAndSettle(() => fireEvent(getField(label), eventName));
+}
+
+export async function toggleSwitch(name: string): Promise<void> {
+  await runAndSettle(() => fireEvent.press(screen.getByRole('switch', { name })));
+}
+
 export async function runConnectionTest(): Promise<void> {
   await pressButton('Test connection');
   await settleRequests();

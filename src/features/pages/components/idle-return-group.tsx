@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Group, IconTile, PressableRow, Sheet } from '@/components/ui';
+import { formatIdleTime } from '@/lib/format-idle-time';
 import { useAppContext, useSettings } from '@/stores/app-context';
 
 const IDLE_SECONDS_OPTIONS = [null, 15, 30, 60, 120, 300, 600, 1800, 3600];
@@ -10,14 +11,6 @@ export function IdleReturnGroup() {
   const { updateSettings } = useAppContext().stores;
   const idleReturnSeconds = useSettings(settings => settings.pages.idleReturnSeconds);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-
-  function formatIdleTime(seconds: number | null): string {
-    if (seconds === null)
-      return t('common.off');
-    if (seconds % 3600 === 0)
-      return t('pages.idle.hours', { count: seconds / 3600 });
-    return seconds % 60 === 0 ? t('pages.idle.minutes', { count: seconds / 60 }) : t('pages.idle.seconds', { count: seconds });
-  }
 
   function selectIdleTime(seconds: number | null): void {
     updateSettings('pages', { idleReturnSeconds: seconds });
@@ -30,7 +23,7 @@ export function IdleReturnGroup() {
         <PressableRow
           leading={<IconTile name="timer-outline" tint="violet" />}
           title={t('pages.idle.title')}
-          description={formatIdleTime(idleReturnSeconds)}
+          description={formatIdleTime(idleReturnSeconds, t)}
           onPress={() => setIsSheetOpen(true)}
         />
       </Group>
@@ -40,7 +33,7 @@ export function IdleReturnGroup() {
             {IDLE_SECONDS_OPTIONS.map(seconds => (
               <PressableRow
                 key={String(seconds)}
-                title={formatIdleTime(seconds)}
+                title={formatIdleTime(seconds, t)}
                 isSelected={seconds === idleReturnSeconds}
                 accessory={seconds === idleReturnSeconds ? 'check' : 'none'}
                 onPress={() => selectIdleTime(seconds)}

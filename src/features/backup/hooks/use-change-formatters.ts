@@ -1,5 +1,5 @@
 import type { Backup } from '../backup-schema';
-import type { ChangeVocabulary } from '../describe-changes';
+import type { ChangeFormatters } from '../describe-changes';
 import { useTranslation } from 'react-i18next';
 import { useFormatTimeOfDay } from '@/components/use-format-time';
 import { useGetPageName } from '@/components/use-get-page-name';
@@ -8,7 +8,7 @@ import { useGetVariableName } from '@/components/use-get-variable-name';
 export type SoundName = { id: number; name: string };
 
 /** Names come from the backup first, since this device may not know its server yet. */
-export function useChangeVocabulary(backup: Backup, soundNames: SoundName[]): ChangeVocabulary {
+export function useChangeFormatters(backup: Backup, soundNames: SoundName[]): ChangeFormatters {
   const { t } = useTranslation();
   const getKnownPageName = useGetPageName();
   const getKnownVariableName = useGetVariableName();
