@@ -32,7 +32,7 @@ export function LoadingState({ label }: { label: string }) {
   return (
     <View className="items-center gap-3 px-6 py-12">
       <Spinner size="large" />
-      <Text variant="help" tone="muted">{label}</Text>
+      <Text variant="help" tone="muted" className="text-center">{label}</Text>
     </View>
   );
 }

@@ -6,7 +6,7 @@ import { Text } from './text';
 import { useTextScale } from './use-text-scale';
 
 /** A `Row` moves its controls below a label that would get less. */
-const MIN_LABEL_WIDTH = 96;
+const MIN_LABEL_WIDTHS = { narrow: 96, wide: 200 };
 
 export const ROW_CLASS_NAME = 'min-h-15 flex-row items-center gap-3 px-4 py-2.5';
 
@@ -17,13 +17,15 @@ export type RowLabelProps = {
   descriptionTone?: Tone;
   /** Truncates `description` to one line, or to two with enlarged text. */
   isDescriptionTruncated?: boolean;
+  /** Use `wide` beside a control that can fill a line of its own, such as a slider. */
+  labelWidth?: keyof typeof MIN_LABEL_WIDTHS;
 };
 
-export function RowLabel({ title, titleTone, description, descriptionTone = 'muted', isDescriptionTruncated = false }: RowLabelProps) {
+export function RowLabel({ title, titleTone, description, descriptionTone = 'muted', isDescriptionTruncated = false, labelWidth = 'narrow' }: RowLabelProps) {
   const textScale = useTextScale();
   const descriptionLineCount = isDescriptionTruncated ? Math.ceil(textScale) : undefined;
   return (
-    <View className="shrink grow" style={{ flexBasis: MIN_LABEL_WIDTH * textScale }}>
+    <View className="shrink grow" style={{ flexBasis: MIN_LABEL_WIDTHS[labelWidth] * textScale }}>
       <Text variant="row" tone={titleTone}>{title}</Text>
       {description !== undefined && <Text variant="help" tone={descriptionTone} numberOfLines={descriptionLineCount}>{description}</Text>}
     </View>
@@ -80,7 +82,7 @@ export function PressableRow({ leading, value, accessory = 'chevron', isSelected
     >
       {leading}
       <RowLabel {...labelProps} />
-      {value !== undefined && <Text tone="muted" numberOfLines={1} className="max-w-[45%]">{value}</Text>}
+      {value !== undefined && <View className="max-w-[35%]"><Text tone="muted" numberOfLines={1}>{value}</Text></View>}
       {accessory === 'chevron' && <Icon name="chevron-right" tone="muted" />}
       {accessory === 'check' && <Icon name="check" tone="accent" />}
     </Pressable>

@@ -9,8 +9,7 @@ import { Text } from './text';
 import { useTextScale } from './use-text-scale';
 import { useThemeColor } from './use-theme-color';
 
-/** A row with less room beside its label gives the slider a line of its own. */
-const CONTROL_WIDTH = 320;
+const MIN_CONTROL_WIDTH = 240;
 /** Fits "100%", so that the track keeps its length during a drag. */
 const MIN_VALUE_WIDTH = 48;
 
@@ -51,8 +50,8 @@ export function SliderRow({ value, range, step, formatValue, onDrag, onCommit, .
   }
 
   return (
-    <Row {...labelProps}>
-      <View className="shrink grow flex-row items-center gap-2 lg:max-w-88" style={{ flexBasis: CONTROL_WIDTH * textScale }}>
+    <Row labelWidth="wide" {...labelProps}>
+      <View className="shrink grow flex-row items-center gap-2 lg:max-w-88" style={{ flexBasis: MIN_CONTROL_WIDTH * textScale }}>
         <Slider
           accessibilityLabel={labelProps.title}
           aria-valuenow={Math.round(((shownValue - range.min) / (range.max - range.min)) * 100)}

@@ -13,7 +13,8 @@ import { resolveBrightness } from '../resolve-brightness';
 import { DayChart } from './day-chart';
 
 const REFRESH_INTERVAL_MS = 5000;
-const MIN_SOURCE_WIDTH = 112;
+/** With larger text than this, the source moves below the level. */
+const MAX_SIDE_BY_SIDE_TEXT_SCALE = 1.2;
 
 function useNextChangeText({ source, value, nextChange }: BrightnessState): string {
   const { t } = useTranslation();
@@ -33,18 +34,19 @@ export function BrightnessCard() {
   const brightness = resolveBrightness(inputs);
   const nextChangeText = useNextChangeText(brightness);
   const summary = useDimmingSummary();
-  const flexBasis = MIN_SOURCE_WIDTH * useTextScale();
+  const isStacked = useTextScale() > MAX_SIDE_BY_SIDE_TEXT_SCALE;
+  const alignmentClassName = isStacked ? '' : 'text-right';
 
   return (
     <Card className="gap-3 p-5">
-      <View className="flex-row flex-wrap items-center gap-x-4 gap-y-1">
+      <View className={isStacked ? 'gap-1' : 'flex-row items-center gap-4'}>
         <View>
           <Text variant="help" tone="muted">{t('dimming.now')}</Text>
           <Text testID="brightness-now" variant="headline" className="tabular-nums">{formatPercent(brightness.value)}</Text>
         </View>
-        <View className="shrink grow" style={{ flexBasis }}>
-          <Text variant="strong" className="text-right">{t(`dimming.source.${brightness.source}`)}</Text>
-          <Text variant="help" tone="muted" className="text-right">{nextChangeText}</Text>
+        <View className={isStacked ? '' : 'flex-1'}>
+          <Text variant="strong" className={alignmentClassName}>{t(`dimming.source.${brightness.source}`)}</Text>
+          <Text variant="help" tone="muted" className={alignmentClassName}>{nextChangeText}</Text>
         </View>
       </View>
       <DayChart levels={listDayLevels(inputs)} label={t('dimming.chart.label', { summary })} />

@@ -17,10 +17,14 @@ function OffsetRow() {
   return (
     <Row title={t('display.position.offset')} description={t('display.position.offsetHelp')} error={offsetX.error ?? offsetY.error}>
       <View className="shrink flex-row flex-wrap items-center gap-2">
-        <Text aria-hidden variant="help" tone="muted">{t('display.position.axisX')}</Text>
-        <CompactInput label={offsetX.label} keyboardType={keyboardType} width={OFFSET_INPUT_WIDTH} {...offsetX.inputProps} />
-        <Text aria-hidden variant="help" tone="muted">{t('display.position.axisY')}</Text>
-        <CompactInput label={offsetY.label} keyboardType={keyboardType} width={OFFSET_INPUT_WIDTH} {...offsetY.inputProps} />
+        <View className="flex-row items-center gap-2">
+          <Text aria-hidden variant="help" tone="muted">{t('display.position.axisX')}</Text>
+          <CompactInput label={offsetX.label} keyboardType={keyboardType} width={OFFSET_INPUT_WIDTH} {...offsetX.inputProps} />
+        </View>
+        <View className="flex-row items-center gap-2">
+          <Text aria-hidden variant="help" tone="muted">{t('display.position.axisY')}</Text>
+          <CompactInput label={offsetY.label} keyboardType={keyboardType} width={OFFSET_INPUT_WIDTH} {...offsetY.inputProps} />
+        </View>
       </View>
     </Row>
   );

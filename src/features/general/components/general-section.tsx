@@ -20,12 +20,12 @@ export function GeneralSection({ backupGroup, deleteSoundFiles }: GeneralSection
   return (
     <>
       <Group>
-        <Row title={t('general.appearance.title')} description={t('general.appearance.description')}>
+        <Row title={t('general.appearance.title')} description={t('general.appearance.description')} labelWidth="wide">
           <SegmentedControl
             label={t('general.appearance.title')}
             options={APPEARANCES.map(value => ({ value, label: t(`general.appearance.${value}`) }))}
             value={appearance}
-            className="shrink grow basis-80 lg:max-w-88"
+            className="shrink grow basis-60 lg:max-w-88"
             onChange={value => context.stores.updateSettings('general', { appearance: value })}
           />
         </Row>
