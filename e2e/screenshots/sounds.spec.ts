@@ -10,6 +10,7 @@ describeScreenSizes(() => {
 
     await page.getByLabel('Text to speak').fill('');
     await page.getByRole('button', { name: 'Speak', exact: true }).click();
+    await page.getByText('To speak from Indigo').scrollIntoViewIfNeeded();
     await captureScreen('settings-sounds-speech-empty');
 
     await page.getByText('To play a sound from Indigo').scrollIntoViewIfNeeded();
