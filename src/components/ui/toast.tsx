@@ -23,6 +23,11 @@ function Toast({ message }: MessageComponentProps) {
   );
 }
 
+/** A toast takes no touches, since on a phone it covers the back button. */
 export function ToastHost() {
-  return <FlashMessage position="top" duration={TOAST_DURATION_MS} MessageComponent={Toast} />;
+  return (
+    <View className="pointer-events-none absolute inset-0">
+      <FlashMessage position="top" duration={TOAST_DURATION_MS} hideOnPress={false} MessageComponent={Toast} />
+    </View>
+  );
 }
