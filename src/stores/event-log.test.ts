@@ -11,7 +11,7 @@ it('keeps the newest 50 events, newest first', () => {
 it('collapses a repeat into a count with its first and latest time', () => {
   const events = appendAll([{ code: 'reconnectAttempt' }, { code: 'reconnectAttempt' }, { code: 'reconnectAttempt' }]);
 
-  expect(events).toEqual([{ code: 'reconnectAttempt', count: 3, firstAt: 0, at: 2 }]);
+  expect(events).toEqual([{ code: 'reconnectAttempt', kind: 'disconnected', count: 3, firstAt: 0, at: 2 }]);
 });
 
 it('keeps earlier events through an outage of alternating errors', () => {

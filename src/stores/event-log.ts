@@ -64,6 +64,7 @@ export type EventCode = keyof typeof EVENT_KINDS;
 
 const socketEventSchema = z.object({
   code: z.enum(Object.keys(EVENT_KINDS) as EventCode[]),
+  kind: z.enum(Object.values(EVENT_KINDS)),
   /** Epoch milliseconds of the latest occurrence. */
   at: z.number(),
   firstAt: z.number(),
@@ -98,7 +99,7 @@ export function appendEvent(events: SocketEvent[], details: EventDetails, at: nu
   const event = { ...details, value: details.value && truncateValue(details.value) };
   const previous = events.slice(0, REPEAT_WINDOW_LENGTH).find(candidate => isSameEvent(candidate, event));
   return [
-    { ...event, at, firstAt: previous?.firstAt ?? at, count: (previous?.count ?? 0) + 1 },
+    { ...event, kind: EVENT_KINDS[event.code], at, firstAt: previous?.firstAt ?? at, count: (previous?.count ?? 0) + 1 },
     ...events.filter(candidate => candidate !== previous),
   ].slice(0, MAX_EVENT_COUNT);
 }

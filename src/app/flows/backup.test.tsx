@@ -32,7 +32,7 @@ describe('export', () => {
     await pressButton('Export settings');
 
     const [file] = app.device.state.sharedFiles;
-    expect(file).toMatchObject({ mimeType: 'application/json', uri: expect.stringMatching(/sconce-backup-2030-01-\d\d\.json$/) });
+    expect(file).toMatchObject({ mimeType: 'application/json', uri: expect.stringMatching(/sconce-backup-2030-01-15\.json$/) });
     expect(JSON.parse(file.text)).toMatchObject({ format: 'sconce-backup', formatVersion: 1, settings: { display: { scale: 2 } } });
   });
 

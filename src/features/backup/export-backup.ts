@@ -1,5 +1,6 @@
 import type { ControllerContext } from '@/stores/controller';
 import type { Stores } from '@/stores/stores';
+import { formatTimestamp } from '@/lib/dates';
 import { redactSecret } from '@/lib/indigo/redact-secret';
 import { getSecretToMask } from '@/stores/credentials';
 import { FORMAT_VERSION } from '@/stores/persisted-store';
@@ -35,6 +36,6 @@ export function serializeBackup(stores: Stores): string {
 
 /** Opens the system's share sheet with a backup file. */
 export async function exportBackup({ stores, platform }: ControllerContext): Promise<void> {
-  const fileName = `sconce-backup-${new Date().toISOString().slice(0, 10)}.json`;
+  const fileName = `sconce-backup-${formatTimestamp(Date.now()).slice(0, 10)}.json`;
   await platform.sharing.shareFile(platform.fileSystem.writeCacheFile(fileName, serializeBackup(stores)), 'application/json');
 }

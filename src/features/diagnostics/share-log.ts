@@ -1,18 +1,13 @@
 import type { EventFormatters } from './describe-event';
 import type { ControllerContext } from '@/stores/controller';
 import type { SocketEvent } from '@/stores/event-log';
+import { formatTimestamp } from '@/lib/dates';
 import { redactSecret } from '@/lib/indigo/redact-secret';
 import { getServerOrigin } from '@/lib/indigo/server-access';
 import { getSecretToMask } from '@/stores/credentials';
 import { describeEvent } from './describe-event';
 
 const LOG_FILE_NAME = 'sconce-log.txt';
-
-/** Formats the local time as "2030-01-15 21:04:05", like Indigo's own event log. */
-function formatTimestamp(time: number): string {
-  const localTime = time - new Date(time).getTimezoneOffset() * 60_000;
-  return new Date(localTime).toISOString().slice(0, 19).replace('T', ' ');
-}
 
 function formatEvent(event: SocketEvent, formatters: EventFormatters): string {
   const { title, description } = describeEvent(event, formatters);
