@@ -85,9 +85,11 @@ test.describe('layout', () => {
     const slider = page.getByRole('slider', { name: 'Scale' });
     const { x, y } = getCenter(await measureOnScreen(slider));
 
-    await page.mouse.click(x + 6, y);
-
-    await expect(page.getByText('1.00', { exact: true })).toBeVisible();
+    // The browser's slider learns its width from a layout event, and reads every tap before that as its maximum.
+    await expect(async () => {
+      await page.mouse.click(x + 6, y);
+      await expect(page.getByText('1.00', { exact: true })).toBeVisible({ timeout: 1000 });
+    }).toPass();
   });
 });
 

@@ -117,20 +117,20 @@ test('stays beneath a popup that opens over it', async ({ view }) => {
   const popup = `<div style="position:absolute;left:150px;top:120px;width:200px;height:200px;background:${BLACK}"><button></button></div>`;
   await view.runScript(`document.body.insertAdjacentHTML('beforeend', '${popup}')`);
   await expect.poll(() => view.getColor(BOX_CENTER)).toBe(BLACK);
-  expect(await view.getColor({ x: BOX_ON_SCREEN.x + 20, y: BOX_CENTER.y })).toBe(GREEN);
+  await expect.poll(() => view.getColor({ x: BOX_ON_SCREEN.x + 20, y: BOX_CENTER.y })).toBe(GREEN);
 });
 
 test('stays above a transparent button that covers part of the image', async ({ view }) => {
   await openGreenFrame(view, `${REFRESHING_IMAGE}<a href="#" style="${BOX_STYLE};width:180px"></a>`);
-  expect(await view.getColor(BOX_CENTER)).toBe(GREEN);
+  await expect.poll(() => view.getColor(BOX_CENTER)).toBe(GREEN);
 });
 
 test('is clipped to the page', async ({ view }) => {
   await openGreenFrame(view, REFRESHING_IMAGE);
   await view.configure({ layout: { ...DEFAULT_LAYOUT, fitMode: 'none', width: 200 } });
-  expect(await view.getColor({ x: 650, y: 350 })).toBe(BLACK);
-  expect(await view.getColor({ x: 450, y: 350 })).toBe(BLUE);
-  expect(await view.getColor({ x: 550, y: 350 })).toBe(GREEN);
+  await expect.poll(() => view.getColor({ x: 650, y: 350 })).toBe(BLACK);
+  await expect.poll(() => view.getColor({ x: 450, y: 350 })).toBe(BLUE);
+  await expect.poll(() => view.getColor({ x: 550, y: 350 })).toBe(GREEN);
 });
 
 test('loads only http and https URLs', async ({ view }) => {

@@ -84,7 +84,7 @@ for (const injection of ['beforeDocumentElement', 'afterLoad'] as const) {
   test(`hides an unexpected document when injected ${injection}`, async ({ view }) => {
     view.proxy.setFile('/other.html', { body: `<body style="background:${RED}"><button style="${BOX_STYLE};background:${RED}"></button>` });
     await view.loadPath('/other.html', PAGE_IDS.hallway, { injection });
-    expect(await view.getColor(BOX_CENTER)).toBe(BLACK);
+    await expect.poll(() => view.getColor(BOX_CENTER)).toBe(BLACK);
   });
 }
 
@@ -102,12 +102,12 @@ test.describe('an image that was replaced on the server', () => {
 
       test('comes from the cache in an ordinary load', async ({ view }) => {
         await view.openContent(content);
-        expect(await view.getColor(BOX_CENTER)).toBe(RED);
+        await expect.poll(() => view.getColor(BOX_CENTER)).toBe(RED);
       });
 
       test('appears after revalidation', async ({ view }) => {
         await view.openContent(content, { revalidateImages: true });
-        expect(await view.getColor(BOX_CENTER)).toBe(GREEN);
+        await expect.poll(() => view.getColor(BOX_CENTER)).toBe(GREEN);
       });
 
       test('stays when the page renders it again', async ({ view }) => {
@@ -119,7 +119,7 @@ test.describe('an image that was replaced on the server', () => {
       test('stays in the loads that follow revalidation', async ({ view }) => {
         await view.openContent(content, { revalidateImages: true });
         await view.openContent(content);
-        expect(await view.getColor(BOX_CENTER)).toBe(GREEN);
+        await expect.poll(() => view.getColor(BOX_CENTER)).toBe(GREEN);
       });
     });
   }

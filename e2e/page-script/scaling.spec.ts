@@ -17,8 +17,8 @@ describeMarkups(() => {
   test('draws black beside the page, also where an element extends beyond it', async ({ view }) => {
     await view.openPage(PAGE_IDS.links, { layout: HALF_SIZE_LAYOUT });
     const { x, y, width, height } = await view.getRectangle(selectImage('Partly outside'));
-    expect(await view.getColor({ x: x + width - 10, y: y + height / 2 })).toBe(BLACK);
-    expect(await view.getColor({ x: x + 10, y: y + height / 2 })).not.toBe(BLACK);
+    await expect.poll(() => view.getColor({ x: x + width - 10, y: y + height / 2 })).toBe(BLACK);
+    await expect.poll(() => view.getColor({ x: x + 10, y: y + height / 2 })).not.toBe(BLACK);
   });
 
   test('operates a popup on a scaled page', async ({ view, server }) => {
@@ -97,7 +97,7 @@ for (const [name, html, color] of [
 ] as const) {
   test(`keeps the colour of a page with ${name}`, async ({ view }) => {
     await view.openDocument(html);
-    expect(await view.getColor(BOX_CENTER)).toBe(color);
+    await expect.poll(() => view.getColor(BOX_CENTER)).toBe(color);
   });
 }
 

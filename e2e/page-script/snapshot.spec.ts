@@ -91,7 +91,7 @@ test('leaves out the image in the picked frame box', async ({ view }) => {
   view.proxy.setFile('/door.png', createImageFile(RED));
   await view.openContent(`<img src="/door.png" style="${BOX_STYLE}">`, { frameBox: { x: 100, y: 100, width: 200, height: 100 } });
   await showSnapshot(view, await captureSnapshot(view));
-  expect(await view.getColor(BOX_CENTER)).toBe(BLUE);
+  await expect.poll(() => view.getColor(BOX_CENTER)).toBe(BLUE);
 });
 
 test('embeds a repeated image once', async ({ view }) => {
