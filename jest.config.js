@@ -33,7 +33,8 @@ function createPresetProject(platform) {
 }
 
 module.exports = {
-  testTimeout: 60_000,
+  // With a cold cache, the first flow test also waits for Babel to transform React Native.
+  testTimeout: 180_000,
   workerIdleMemoryLimit: '1500MB',
   projects: [
     { ...sharedOptions, displayName: 'node', testEnvironment: 'node', testMatch: ['**/*.test.ts'] },
