@@ -141,7 +141,7 @@ export class TestView {
     await this.driver.releasePointer();
   }
 
-  /** Returns the colour on the screen at `point`, as `#rrggbb`. WebKit's screenshot can be some frames old, so poll it. */
+  /** Returns the colour on the screen at `point`, as `#rrggbb`. */
   async getColor({ x, y }: Point): Promise<string> {
     const { data, width } = PNG.sync.read(await this.driver.captureScreenshot());
     const offset = (Math.round(y) * width + Math.round(x)) * 4;

@@ -7,6 +7,9 @@ import { once } from 'node:events';
 import { createServer } from 'node:net';
 import { expect } from '@playwright/test';
 
+/** A screenshot shows the last frame that reached the UI process, which trails the page's own frames. */
+const SCREENSHOT_DELAY_FRAME_COUNT = 3;
+
 async function findFreePort(): Promise<number> {
   const server = createServer().listen(0, '127.0.0.1');
   await once(server, 'listening');
@@ -31,7 +34,7 @@ export async function startWebKitDriver(): Promise<BrowserDriver> {
   await once(driverProcess, 'spawn');
   await expect(() => requestWebDriver('GET', `${driverUrl}/status`)).toPass();
 
-  // A stream can delay `load` forever, so navigation waits for nothing.
+  // A stream can delay `load` forever, so WebDriver must not wait for it.
   const capabilities = { alwaysMatch: { pageLoadStrategy: 'none' } };
   const { sessionId } = await requestWebDriver<{ sessionId: string }>('POST', `${driverUrl}/session`, { capabilities });
   const sessionUrl = `${driverUrl}/session/${sessionId}`;
@@ -46,7 +49,12 @@ export async function startWebKitDriver(): Promise<BrowserDriver> {
   const toolbarHeight = windowSize.height - (await getViewportSize()).height;
 
   return {
-    navigate: url => requestWebDriver('POST', `${sessionUrl}/url`, { url }),
+    async navigate(url) {
+      const previousTimeOrigin = await evaluate('performance.timeOrigin');
+      await requestWebDriver('POST', `${sessionUrl}/url`, { url });
+      // An evaluation that overlaps the previous document's unload throws, so `toPass` repeats it.
+      await expect(async () => expect(await evaluate('performance.timeOrigin')).not.toBe(previousTimeOrigin)).toPass({ intervals: [10, 20] });
+    },
     evaluate,
     pressPointer: ({ x, y }) => performPointerActions({ type: 'pointerMove', x: Math.round(x), y: Math.round(y) }, { type: 'pointerDown', button: 0 }),
     releasePointer: () => performPointerActions({ type: 'pointerUp', button: 0 }),
@@ -57,7 +65,11 @@ export async function startWebKitDriver(): Promise<BrowserDriver> {
       await requestWebDriver('POST', `${sessionUrl}/window/rect`, { width: size.width, height: size.height + toolbarHeight });
       await expect.poll(getViewportSize).toEqual(size);
     },
-    captureScreenshot: async () => Buffer.from(await requestWebDriver<string>('GET', `${sessionUrl}/screenshot`), 'base64'),
+    async captureScreenshot() {
+      for (let frameIndex = 0; frameIndex < SCREENSHOT_DELAY_FRAME_COUNT; frameIndex++)
+        await evaluate('new Promise(requestAnimationFrame)');
+      return Buffer.from(await requestWebDriver<string>('GET', `${sessionUrl}/screenshot`), 'base64');
+    },
     async close() {
       await requestWebDriver('DELETE', sessionUrl).finally(() => driverProcess.kill());
     },
