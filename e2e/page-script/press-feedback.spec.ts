@@ -27,6 +27,8 @@ describeMarkups(() => {
   test('delivers an animated tap exactly once', async ({ view }) => {
     await view.openPage(PAGE_IDS.links, createFeedback('shrink'));
     await view.tap(LIGHT);
+    // A browser drops a mouse click whose element the page replaces before the release.
+    await view.waitUntil(`document.querySelector('${LIGHT}').src.includes('+off')`);
     await view.tap(selectImage('Table lamp'));
     await expect.poll(() => view.server.getTappedNames().sort()).toEqual(['Ceiling light', 'Table lamp']);
   });

@@ -113,6 +113,10 @@ function startImageRefresh() {
 }
 
 function applyState(nextState) {
+  // A poll and the request that follows an action can both return the same change.
+  if (nextState.version === state?.version) {
+    return;
+  }
   const previousState = state;
   state = nextState;
   if (previousState?.elements.length === state.elements.length && config.updates === 'inPlace') {
