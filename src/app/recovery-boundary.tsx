@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { ScopedTheme } from 'uniwind';
 import { KioskMessage } from '@/components/kiosk-message';
 import { useBackButton } from '@/components/ui';
-import { getBackoffDelay, MAX_BACKOFF_DELAY_MS } from '@/lib/backoff';
+import { createRepeatCounter, getBackoffDelay, MAX_BACKOFF_DELAY_MS } from '@/lib/backoff';
 import { getErrorMessage } from '@/lib/get-error-message';
 import { useAppContext } from '@/stores/app-context';
 
@@ -26,12 +26,12 @@ function RecoveryScreen({ onRetry }: { onRetry: () => void }) {
 export function RecoveryBoundary({ children }: { children: ReactNode }) {
   const { logEvent } = useAppContext().stores;
   const boundaryRef = useRef<ErrorBoundary>(null);
-  const [failure, setFailure] = useState<{ at: number; attemptIndex: number } | null>(null);
+  const [countRepeats] = useState(() => createRepeatCounter(STABLE_PERIOD_MS));
+  const [failure, setFailure] = useState<{ attemptIndex: number } | null>(null);
 
   function recordFailure(error: unknown): void {
     logEvent({ code: 'renderFailed', value: getErrorMessage(error) });
-    const at = Date.now();
-    setFailure(previous => ({ at, attemptIndex: previous && at - previous.at < STABLE_PERIOD_MS ? previous.attemptIndex + 1 : 0 }));
+    setFailure({ attemptIndex: countRepeats() });
   }
 
   useEffect(() => {

@@ -1,7 +1,7 @@
 import type { PagesContext } from '../pages-context';
 import type { PageView } from '../views/reduce-page-views';
 import type { Controller } from '@/stores/controller';
-import { getBackoffDelay, MAX_BACKOFF_DELAY_MS } from '@/lib/backoff';
+import { createRepeatCounter, getBackoffDelay, MAX_BACKOFF_DELAY_MS } from '@/lib/backoff';
 import { combineSubscriptions } from '@/lib/signal';
 import { classifyLoadFailure } from './page-request';
 
@@ -19,14 +19,12 @@ export type ViewRecovery = Controller & {
 
 /** Replaces web views that have failed, crashed or stopped answering. */
 export function createViewRecovery({ stores, platform, pageViews, loader }: PagesContext): ViewRecovery {
-  let lastRemountAt = -Infinity;
-  let repeatCount = 0;
+  const countRepeats = createRepeatCounter(STABLE_PERIOD_MS);
   let unansweredPingKey: string | undefined;
 
   // Android's web views share one process, so a crash or a hang affects all of them.
   function remountViews(): void {
-    repeatCount = Math.abs(Date.now() - lastRemountAt) < STABLE_PERIOD_MS ? repeatCount + 1 : 0;
-    lastRemountAt = Date.now();
+    const repeatCount = countRepeats();
     pageViews.dispatch({ type: 'clear' });
     if (repeatCount === 0)
       loader.resumeLoading();
