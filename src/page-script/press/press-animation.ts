@@ -3,6 +3,7 @@ import type { PageTransform } from '@/lib/page-bridge/page-transform';
 import type { PressKeyframes } from '@/lib/page-bridge/press-feedback';
 import { toDesignRectangle } from '@/lib/page-bridge/page-transform';
 import { getScreenRectangle } from '../layout/screen-geometry';
+import { raiseElement } from './raise-element';
 
 let runningAnimation: Animation | null = null;
 
@@ -12,6 +13,7 @@ export function playPressAnimation(element: Element, { durationMs, offsets, scal
   if (matchMedia('(prefers-reduced-motion: reduce)').matches)
     return;
   const ownTransform = getComputedStyle(element).transform.replace('none', '');
+  raiseElement(element, durationMs);
   const animation = element.animate(
     { offset: offsets, transform: scales.map(scale => `${ownTransform} scale(${scale})`), easing: 'ease-out' },
     durationMs,
