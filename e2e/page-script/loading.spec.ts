@@ -1,7 +1,7 @@
 import { expect } from '@playwright/test';
 import { createBenchmarkPage, PAGE_IDS } from '../../dev/mock-server';
 import { describeMarkups, test } from './support/fixtures';
-import { BLACK, BOX_CENTER, BOX_STYLE, createImageFile, GREEN, RED } from './support/markup';
+import { BLACK, BOX_CENTER, BOX_STYLE, createImageFile, ENDLESS_IMAGE_FILE, GREEN, RED } from './support/markup';
 import { getPagePath, selectImage, TOKEN } from './support/test-view';
 
 describeMarkups(() => {
@@ -25,7 +25,7 @@ test('waits for images that keep arriving over a slow connection', async ({ view
 });
 
 test('reports ready while an endless response delays load', async ({ view }) => {
-  view.proxy.setFile('/endless', { body: '', isEndless: true, headers: { 'Content-Type': 'image/png' } });
+  view.proxy.setFile('/endless', ENDLESS_IMAGE_FILE);
   await view.openContent('<img src="/endless">');
   expect(await view.evaluate('document.readyState')).toBe('interactive');
 });

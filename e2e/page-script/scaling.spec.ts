@@ -3,10 +3,18 @@ import { expect } from '@playwright/test';
 import { PAGE_IDS } from '../../dev/mock-server';
 import { matchRectangle } from '../support/match-rectangle';
 import { describeMarkups, test, VIEWPORT_SIZE } from './support/fixtures';
-import { BLACK, BLUE, BOX_CENTER, BOX_ON_SCREEN, BOX_STYLE, createImageFile, GREEN, RED } from './support/markup';
+import { BLACK, BLUE, BOX_CENTER, BOX_ON_SCREEN, BOX_STYLE, createImageFile, ENDLESS_IMAGE_FILE, GREEN, RED } from './support/markup';
 import { DEFAULT_LAYOUT, selectImage } from './support/test-view';
 
 const HALF_SIZE_LAYOUT: PageLayout = { ...DEFAULT_LAYOUT, fitMode: 'none', scale: 0.5 };
+/** Records the page's width on the screen in the last frame before the first message. */
+const RECORD_LOADING_WIDTH_SCRIPT = `<script>
+  requestAnimationFrame(function recordWidth() {
+    if (postedData.length > 0) return;
+    window.loadingWidth = measureOnScreen(document.body).width;
+    requestAnimationFrame(recordWidth);
+  });
+</script>`;
 
 describeMarkups(() => {
   test('fits the page and centres it, whatever lies outside it', async ({ view }) => {
@@ -43,6 +51,18 @@ for (const [name, layout, expected] of [
   });
 }
 
+// A native view can be revealed before its next frame, so the frames from before `ready` must be scaled too.
+for (const [name, html] of Object.entries({
+  'its markup': '<body style="width:500px;height:400px"><img src="/endless">',
+  'a script': '<body><img src="/endless"><script>setTimeout(() => document.body.style.cssText = "width:500px;height:400px", 100)</script>',
+})) {
+  test(`scales a page that is still loading when ${name} sets the size`, async ({ view }) => {
+    view.proxy.setFile('/endless', ENDLESS_IMAGE_FILE);
+    await view.openDocument(html + RECORD_LOADING_WIDTH_SCRIPT);
+    expect(await view.evaluate('loadingWidth')).toBe(VIEWPORT_SIZE.width);
+  });
+}
+
 test('fits the page again after rotation', async ({ view, driver }) => {
   await view.openContent('');
   await driver.setViewportSize({ width: 600, height: 900 });
@@ -63,6 +83,13 @@ test('uses the viewport size for a page with a tiled background', async ({ view 
 test('finds a sized wrapper inside one without a size', async ({ view }) => {
   const { detectedSize } = await view.openDocument(`<main><div style="position:relative;width:640px;height:480px"><b style="${BOX_STYLE}">Lamp</b></div></main>`);
   expect(detectedSize).toEqual({ width: 640, height: 480 });
+});
+
+test('ignores the size of a placeholder that the page replaces while it loads', async ({ view }) => {
+  view.proxy.setFile('/endless', ENDLESS_IMAGE_FILE);
+  const script = '<script>setTimeout(() => document.querySelector("div").replaceWith("Lamp"), 300)</script>';
+  const { detectedSize } = await view.openDocument(`<body><div style="width:64px;height:64px"><b>Loading</b></div><img src="/endless">${script}`);
+  expect(detectedSize).toEqual(VIEWPORT_SIZE);
 });
 
 test('reports a size that the page sets later', async ({ view }) => {
@@ -100,6 +127,13 @@ for (const [name, html, color] of [
     await expect.poll(() => view.getColor(BOX_CENTER)).toBe(color);
   });
 }
+
+test('keeps a background that a script gives the root element while the page loads', async ({ view }) => {
+  view.proxy.setFile('/endless', ENDLESS_IMAGE_FILE);
+  const script = `<script>setTimeout(() => document.documentElement.style.background = '${GREEN}', 100)</script>`;
+  await view.openDocument(`<body style="width:500px;height:400px"><img src="/endless">${script}`);
+  await expect.poll(() => view.getColor(BOX_CENTER)).toBe(GREEN);
+});
 
 test.describe('the page\'s own scripts', () => {
   test.beforeEach(({ view }) => view.openContent(`<div style="${BOX_STYLE}" onclick="window.tapPoint = [event.pageX, event.pageY, event.clientX]"></div>`));

@@ -15,6 +15,9 @@ export const BOX_STYLE = 'position:absolute;left:100px;top:100px;width:200px;hei
 export const BOX_ON_SCREEN = { x: 200, y: 200, width: 400, height: 200 };
 export const BOX_CENTER = { x: 400, y: 300 };
 
+/** Keeps the page from firing `load`. */
+export const ENDLESS_IMAGE_FILE: FixtureFile = { body: '', isEndless: true, headers: { 'Content-Type': 'image/png' } };
+
 export function createImageFile(color: string, size?: Size): FixtureFile {
   return { body: createSolidPng(color, size), headers: { 'Content-Type': 'image/png', 'Cache-Control': 'max-age=86400' } };
 }

@@ -13,7 +13,6 @@ export function formatImportantDeclarations(declarations: Record<string, string 
  * transparent `body`. The size is set through its limits, so that the page's own `width` and `height` stay detectable.
  */
 export function createTransformCss({ x, y, scale, designSize }: PageTransform): string {
-  const root = formatImportantDeclarations({ background: '#000', overflow: 'hidden' });
   const page = formatImportantDeclarations({
     'position': 'fixed',
     'left': 0,
@@ -29,7 +28,7 @@ export function createTransformCss({ x, y, scale, designSize }: PageTransform): 
   });
   // WebKit fills the view with the colour of `body` whatever the root's is, so `html::after` covers it.
   // The inset keeps a white canvas from showing through the page's antialiased edge.
-  return `html{${root}}
+  return `html{overflow:hidden!important}
 html::after{content:"";position:fixed;left:0;top:0;right:0;bottom:0;z-index:-2;background:#000}
 body,html::before{${page};overflow:hidden!important;overflow:clip!important}
 html::before{content:"";z-index:-1;clip-path:inset(${1 / scale}px)}`;

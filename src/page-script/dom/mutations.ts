@@ -30,3 +30,16 @@ export function observeMutationsThrottled(listener: () => void, delayMs: number)
     }, delayMs);
   });
 }
+
+/** Calls `listener` before the paint of each frame that follows a change. Returns the unsubscribe function. */
+export function observeMutationsPerFrame(listener: () => void): () => void {
+  let frameRequestId = 0;
+  const unsubscribe = observeMutations(() => {
+    cancelAnimationFrame(frameRequestId);
+    frameRequestId = requestAnimationFrame(listener);
+  });
+  return () => {
+    unsubscribe();
+    cancelAnimationFrame(frameRequestId);
+  };
+}

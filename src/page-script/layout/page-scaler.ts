@@ -5,7 +5,7 @@ import { createTransformCss, VIEWPORT_CONTENT } from '@/lib/page-bridge/page-sty
 import { computePageTransform } from '@/lib/page-bridge/page-transform';
 import { hasBackgroundColor } from '../dom/elements';
 import { enforceMetaTag } from '../dom/meta-tags';
-import { observeMutationsThrottled } from '../dom/mutations';
+import { observeMutationsPerFrame, observeMutationsThrottled } from '../dom/mutations';
 import { adoptStyleSheet } from '../dom/style-sheet';
 import { waitWithTimeout } from '../dom/timeout';
 import { addWindowListener } from '../dom/window-listeners';
@@ -17,12 +17,12 @@ const FIRST_DETECTION_TIMEOUT_MS = 1500;
 const DETECTION_INTERVAL_MS = 250;
 
 export type PageScaler = {
-  /** Detects the page's size and scales the page. Until then the page is unscaled. */
+  /** Call it when the page has loaded. Resolves when the page is scaled to its final size, and follows later changes. */
   start: () => Promise<void>;
   applyTransform: () => void;
   getTransform: () => PageTransform;
   getDetectedSize: () => Size;
-  /** Returns the rule that draws the root element's own background beneath `body`. */
+  /** Returns the rules that make the root element black and draw its own background beneath `body`. */
   getCanvasCss: () => string;
 };
 
@@ -34,11 +34,13 @@ type PageScalerOptions = {
 function createCanvasCss(): string {
   const root = document.documentElement;
   const { backgroundColor, backgroundImage, backgroundRepeat } = getComputedStyle(root);
-  return `html::before{background:${hasBackgroundColor(root) ? backgroundColor : '#fff'} ${backgroundImage} ${backgroundRepeat}}`;
+  // A root element without a background would take that of `body`, and draw it unscaled.
+  return `html{background:#000!important}html::before{background:${hasBackgroundColor(root) ? backgroundColor : '#fff'} ${backgroundImage} ${backgroundRepeat}}`;
 }
 
 export function createPageScaler({ getConfiguration, onTransformChange }: PageScalerOptions): PageScaler {
-  const styleSheet = adoptStyleSheet();
+  const transformSheet = adoptStyleSheet();
+  const canvasSheet = adoptStyleSheet();
   let markupSize: Size | null = null;
   let transform: PageTransform | null = null;
   let canvasCss: string | null = null;
@@ -52,7 +54,7 @@ export function createPageScaler({ getConfiguration, onTransformChange }: PageSc
     const nextTransform = computePageTransform(getConfiguration().layout, getDetectedSize(), getViewportSize());
     if (JSON.stringify(nextTransform) !== JSON.stringify(transform)) {
       transform = nextTransform;
-      styleSheet.replaceSync(canvasCss + createTransformCss(transform));
+      transformSheet.replaceSync(createTransformCss(transform));
     }
     onTransformChange();
   }
@@ -63,9 +65,26 @@ export function createPageScaler({ getConfiguration, onTransformChange }: PageSc
     applyTransform();
   }
 
-  async function start(): Promise<void> {
-    await waitWithTimeout(updateMarkupSize(), FIRST_DETECTION_TIMEOUT_MS);
+  function updateCanvas(): void {
+    // The previous rules would hide the root element's own background from `createCanvasCss`.
+    canvasSheet.replaceSync('');
     canvasCss = createCanvasCss();
+    canvasSheet.replaceSync(canvasCss);
+  }
+
+  // A native view can be revealed before its next frame, so the frames that it paints while loading are scaled too.
+  const stopScalingWhileLoading = observeMutationsPerFrame(() => {
+    if (canvasCss === null)
+      updateCanvas();
+    void updateMarkupSize();
+  });
+
+  async function start(): Promise<void> {
+    stopScalingWhileLoading();
+    // A size from the incomplete document may be that of a placeholder.
+    markupSize = null;
+    await waitWithTimeout(updateMarkupSize(), FIRST_DETECTION_TIMEOUT_MS);
+    updateCanvas();
     applyTransform();
     observeMutationsThrottled(updateMarkupSize, DETECTION_INTERVAL_MS);
     // A slow style sheet can set the size without a mutation.
