@@ -37,11 +37,16 @@ function getUntiledBackgroundUrl(element: Element): string | undefined {
 export async function detectSize(): Promise<Size | null> {
   if (!document.body)
     return null;
-  const declaredSize = getDeclaredSize(document.body) ?? findWrappers().map(getDeclaredSize).find(Boolean);
-  if (declaredSize)
-    return declaredSize;
+  const bodySize = getDeclaredSize(document.body);
+  if (bodySize)
+    return bodySize;
 
-  const backgroundUrl = [document.body, ...findWrappers(), document.documentElement].map(getUntiledBackgroundUrl).find(Boolean);
+  const wrappers = findWrappers();
+  const wrapperSize = wrappers.map(getDeclaredSize).find(Boolean);
+  if (wrapperSize)
+    return wrapperSize;
+
+  const backgroundUrl = [document.body, ...wrappers, document.documentElement].map(getUntiledBackgroundUrl).find(Boolean);
   const image = backgroundUrl ? await loadImage(backgroundUrl) : null;
   return image?.naturalWidth ? { width: image.naturalWidth, height: image.naturalHeight } : null;
 }

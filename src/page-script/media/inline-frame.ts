@@ -7,7 +7,7 @@ import { formatImportantDeclarations } from '@/lib/page-bridge/page-styles';
 import { toScreenRectangle } from '@/lib/page-bridge/page-transform';
 import { isHttpUrl } from '@/lib/parse-url';
 import { observeMutationsThrottled } from '../dom/mutations';
-import { adoptStyleSheet } from '../dom/style-sheet';
+import { adoptStyleSheet, MAX_Z_INDEX } from '../dom/style-sheet';
 import { getDesignRectangle } from '../press/press-animation';
 import { isServerUrl, resolveUrl } from '../urls';
 import { getSandboxTokens } from './embedded-frames';
@@ -38,7 +38,7 @@ function createFrameCss({ box, borderRadius }: FrameShape, transform: PageTransf
     'position': 'fixed',
     'left': 0,
     'top': 0,
-    'z-index': 2147483647,
+    'z-index': MAX_Z_INDEX,
     'transform-origin': '0 0',
     'transform': `translate(${x}px,${y}px) scale(${transform.scale})`,
     'clip-path': createFrameClipPath(box, transform),

@@ -1,9 +1,8 @@
 import { getCenter, intersectRectangles } from '@/lib/page-bridge/geometry';
 import { getPageElements } from '../dom/elements';
 import { observeMutations } from '../dom/mutations';
+import { MAX_Z_INDEX } from '../dom/style-sheet';
 import { getPageElementsAt, getScreenRectangle } from '../layout/screen-geometry';
-
-const MAX_Z_INDEX = 2147483647;
 
 /** Whether another element may be drawn over `element`. One that hit testing cannot find counts as drawn over it. */
 function mayBeCovered(element: Element): boolean {
