@@ -2,7 +2,6 @@
 import { expect } from '@playwright/test';
 import { DEVICE_IDS, PAGE_IDS } from '../../dev/mock-server';
 import { describeMarkups, test } from './support/fixtures';
-import { selectImage } from './support/test-view';
 
 describeMarkups(() => {
   test('closes the covered image\'s stream until the frame closes', async ({ view, server }) => {
@@ -16,7 +15,7 @@ describeMarkups(() => {
   test('closes the stream of a retained page that has just updated itself', async ({ view, server }) => {
     await view.openPage(PAGE_IDS.hallway);
     server.updateDevice(DEVICE_IDS.ceilingLight, { isOn: false });
-    await view.waitUntil(`document.querySelector('${selectImage('Ceiling light')}').src.includes('+off')`);
+    await view.waitForOffImage('Ceiling light');
     await view.sendCommand({ type: 'setRetained', isRetained: true });
     await expect.poll(() => server.getOpenStreamCount()).toBe(0);
     expect(await view.getMessages('retentionFailed')).toEqual([]);

@@ -29,7 +29,7 @@ describeMarkups(() => {
     await view.openPage(PAGE_IDS.links);
     await view.openFrame(`${server.cameraOrigin}/porch`);
     await view.tap(selectImage('Ceiling light'));
-    await view.waitUntil(`document.querySelector('${selectImage('Ceiling light')}').src.includes('+off')`);
+    await view.waitForOffImage('Ceiling light');
     await expect.poll(() => server.getOpenCameraStreamCount()).toBe(1);
     expect(server.getCameraRequests().filter(request => request.path === '/porch')).toHaveLength(1);
   });

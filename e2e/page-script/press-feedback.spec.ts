@@ -28,7 +28,7 @@ describeMarkups(() => {
     await view.openPage(PAGE_IDS.links, createFeedback('shrink'));
     await view.tap(LIGHT);
     // A browser drops a mouse click whose element the page replaces before the release.
-    await view.waitUntil(`document.querySelector('${LIGHT}').src.includes('+off')`);
+    await view.waitForOffImage('Ceiling light');
     await view.tap(selectImage('Table lamp'));
     await expect.poll(() => view.server.getTappedNames().sort()).toEqual(['Ceiling light', 'Table lamp']);
   });
@@ -42,7 +42,7 @@ describeMarkups(() => {
   test('keeps the element ID across a new scale and a re-rendering', async ({ view, server }) => {
     await view.openPage(PAGE_IDS.links);
     await view.tap(LIGHT);
-    await view.waitUntil(`document.querySelector('${LIGHT}').src.includes('+off')`);
+    await view.waitForOffImage('Ceiling light');
     await view.configure({ layout: { ...DEFAULT_LAYOUT, scale: 0.37, offsetX: 11 } });
     await view.tap(LIGHT);
 

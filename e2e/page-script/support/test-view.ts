@@ -100,6 +100,11 @@ export class TestView {
     await expect(async () => expect(await this.evaluate(`Boolean(${condition})`), condition).toBe(true)).toPass({ intervals: [20, 50], timeout: 20_000 });
   }
 
+  /** Waits until the mock server page's element `name` has its image for the off state. */
+  async waitForOffImage(name: string): Promise<void> {
+    await this.waitUntil(`document.querySelector('${selectImage(name)}').src.includes('+off')`);
+  }
+
   async sendCommand(command: PageCommand): Promise<void> {
     await this.runScript(createCommandScript(command));
   }
